@@ -1,0 +1,44 @@
+import { isDuplicateKeyError } from './errors';
+import { createId } from './ids';
+import { ApiError } from '../http/api-error';
+
+export interface CreationResult<Resource> {
+  resource: Resource;
+  /** 201 for a new resource, 200 for a repeated request. */
+  statusCode: 200 | 201;
+}
+
+interface CreateOnceOptions<Resource> {
+  clientId: string | undefined;
+  /** Looks only at the caller's own resources. */
+  find: (id: string) => Promise<Resource | undefined>;
+  create: (id: string) => Promise<unknown>;
+}
+
+/** Creates a resource, or returns the one that an earlier or concurrent request created with `clientId`. */
+export async function createOnce<Resource>({
+  clientId,
+  find,
+  create,
+}: CreateOnceOptions<Resource>): Promise<CreationResult<Resource>> {
+  const existingResource = clientId === undefined ? undefined : await find(clientId);
+  if (existingResource) return { resource: existingResource, statusCode: 200 };
+
+  const id = clientId ?? createId();
+  try {
+    await create(id);
+  } catch (error) {
+    const isIdTaken = isDuplicateKeyError(error, 'PRIMARY');
+    if (!isIdTaken && !(error instanceof ApiError)) throw error;
+
+    const concurrentResource = await find(id);
+    if (concurrentResource) return { resource: concurrentResource, statusCode: 200 };
+    throw isIdTaken
+      ? new ApiError('ID_CONFLICT', `Id ${id} belongs to a deleted or different resource.`)
+      : error;
+  }
+
+  const resource = await find(id);
+  if (!resource) throw new ApiError('ID_CONFLICT', `Resource ${id} was deleted by a concurrent request.`);
+  return { resource, statusCode: 201 };
+}

@@ -1,0 +1,19 @@
+import pRetry from 'p-retry';
+
+import type { Database } from './connection';
+import { isDeadlockError } from './errors';
+
+const MAX_DEADLOCK_RETRY_COUNT = 5;
+
+/** Runs `operation` again when MySQL rolls it back for a deadlock, so it must have no other side effects. */
+export function runTransaction<Result>(
+  database: Database,
+  operation: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return pRetry(() => database.transaction().execute(operation), {
+    retries: MAX_DEADLOCK_RETRY_COUNT,
+    minTimeout: 10,
+    randomize: true,
+    shouldRetry: ({ error }) => isDeadlockError(error),
+  });
+}

@@ -1,0 +1,43 @@
+import swagger, { type SwaggerTransform } from '@fastify/swagger';
+import { errorResponseSchema } from '@hongdee/contract/schemas/common';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+
+import type { AccessLevel } from './access';
+import type { AppInstance } from './app-instance';
+
+function getSecurityRequirements(access: AccessLevel | undefined): Record<string, string[]>[] {
+  if (access === 'public') return [];
+  return access === 'management' ? [{ apiKey: [] }] : [{ accessToken: [] }];
+}
+
+/** Adds what every route shares: its tag, its credential and the error response. */
+const transformRoute: SwaggerTransform = (document) => {
+  const access = document.route.config?.access;
+  return jsonSchemaTransform({
+    ...document,
+    schema: {
+      ...document.schema,
+      tags: [access === 'management' ? 'Management' : 'Tenant'],
+      security: getSecurityRequirements(access),
+      response: { ...(document.schema.response as object), default: errorResponseSchema },
+    },
+  });
+};
+
+/** Serves `/openapi.json`. It documents the routes that are registered after this call. */
+export async function registerOpenApi(app: AppInstance): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Hongdee API', version: '1.0.0' },
+      components: {
+        securitySchemes: {
+          accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' },
+          apiKey: { type: 'http', scheme: 'bearer' },
+        },
+      },
+    },
+    transform: transformRoute,
+  });
+
+  app.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, () => app.swagger());
+}

@@ -1,0 +1,8 @@
+/** Stores files by key. Each method rejects with `SERVICE_UNAVAILABLE` when the storage cannot be reached. */
+export interface MediaStorage {
+  writeFile: (key: string, content: Buffer, contentType: string) => Promise<void>;
+  /** Resolves to `undefined` for an unknown key. */
+  readFile: (key: string) => Promise<Buffer | undefined>;
+  /** Succeeds for an unknown key. */
+  deleteFile: (key: string) => Promise<void>;
+}

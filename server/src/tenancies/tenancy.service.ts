@@ -1,0 +1,191 @@
+import type { RequestTenancyInput, TenancyResult } from '@hongdee/contract/schemas/tenancy';
+
+import { buildApprovalNotification, buildRejectionNotification } from './tenancy.notifications';
+import type { Session } from '../auth/session.repository';
+import { countUnpaidBills } from '../bills/bill.repository';
+import type { ServerContext } from '../context';
+import {
+  findTenancy,
+  insertTenancy,
+  listRoomTenancies,
+  lockTenancy,
+  type TenancyKeys,
+  type TenancyRow,
+  updateTenancy,
+} from './tenancy.repository';
+import type { Database } from '../database/connection';
+import { createOnce, type CreationResult } from '../database/create-once';
+import type { Owner, PropertyOwner } from '../database/owner';
+import { runTransaction } from '../database/transaction';
+import { recordEvent } from '../events/event.repository';
+import { ApiError, requireFound } from '../http/api-error';
+import { createNotifications } from '../notifications/notify';
+import { lookUpProperty } from '../properties/property.service';
+import { findRoom, lockRoom, updateRoom } from '../rooms/room.repository';
+
+function assertStatus(
+  { id, status }: Pick<TenancyRow, 'id' | 'status'>,
+  expectedStatus: 'pending' | 'approved',
+): void {
+  if (status === expectedStatus) return;
+  const code = expectedStatus === 'pending' ? 'TENANCY_NOT_PENDING' : 'TENANCY_NOT_APPROVED';
+  throw new ApiError(code, `Tenancy ${id} is ${status}; it must be ${expectedStatus}.`);
+}
+
+/** Locks a tenancy that a new resource will belong to, so that it cannot end before the commit. */
+export async function lockApprovedTenancy(
+  transaction: Database,
+  owner: PropertyOwner,
+  tenancyId: string,
+): Promise<TenancyKeys> {
+  const tenancy = requireFound(await lockTenancy(transaction, owner, tenancyId), `Tenancy ${tenancyId}`);
+  assertStatus(tenancy, 'approved');
+  return { tenancyId, userId: tenancy.userId, propertyId: tenancy.propertyId };
+}
+
+/** Locks the room and then the tenancy, runs `change`, and returns the tenancy's new state. */
+export function changeTenancy(
+  database: Database,
+  owner: Owner,
+  tenancyId: string,
+  change: (transaction: Database, tenancy: TenancyResult) => Promise<void>,
+): Promise<TenancyResult> {
+  return runTransaction(database, async (transaction) => {
+    const readTenancy = async (): Promise<TenancyResult> =>
+      requireFound(await findTenancy(transaction, owner, tenancyId), `Tenancy ${tenancyId}`);
+
+    const { roomId } = await readTenancy();
+    await lockRoom(transaction, roomId);
+    await lockTenancy(transaction, owner, tenancyId);
+    await change(transaction, await readTenancy());
+    return readTenancy();
+  });
+}
+
+async function createTenancyRequest(
+  context: ServerContext,
+  userId: string,
+  input: RequestTenancyInput,
+  id: string,
+): Promise<void> {
+  const { id: propertyId } = await lookUpProperty(context, userId, input.propertyCode);
+  const room = requireFound(
+    await findRoom(context.database, { propertyId }, input.roomId),
+    `Room ${input.roomId}`,
+  );
+  const now = context.clock.now();
+
+  await runTransaction(context.database, async (transaction) => {
+    await lockRoom(transaction, room.id);
+    await insertTenancy(transaction, {
+      id,
+      userId,
+      propertyId,
+      roomId: room.id,
+      status: 'pending',
+      requestedAt: now,
+    });
+    const approvedTenancies = await listRoomTenancies(transaction, room.id, 'approved');
+    if (approvedTenancies.length > 0)
+      throw new ApiError('ROOM_UNAVAILABLE', `Room ${room.id} has an approved tenancy.`);
+    await recordEvent(transaction, { propertyId, type: 'tenancy_requested', resourceId: id, createdAt: now });
+  });
+}
+
+export function requestTenancy(
+  context: ServerContext,
+  session: Session,
+  input: RequestTenancyInput,
+): Promise<CreationResult<TenancyResult>> {
+  return createOnce({
+    clientId: input.id,
+    find: (id) => findTenancy(context.database, session, id),
+    create: (id) => createTenancyRequest(context, session.userId, input, id),
+  });
+}
+
+export function cancelTenancy(
+  { database, clock }: ServerContext,
+  owner: Owner,
+  tenancyId: string,
+): Promise<TenancyResult> {
+  const now = clock.now();
+  return changeTenancy(database, owner, tenancyId, async (transaction, tenancy) => {
+    if (tenancy.status === 'cancelled') return;
+    assertStatus(tenancy, 'pending');
+    await updateTenancy(transaction, tenancyId, { status: 'cancelled', decidedAt: now });
+    await recordEvent(transaction, {
+      propertyId: tenancy.property.id,
+      type: 'tenancy_cancelled',
+      resourceId: tenancyId,
+      createdAt: now,
+    });
+  });
+}
+
+/** Also rejects the room's other pending requests. */
+export function approveTenancy(
+  { database, clock }: ServerContext,
+  owner: Owner,
+  tenancyId: string,
+): Promise<TenancyResult> {
+  const now = clock.now();
+  return changeTenancy(database, owner, tenancyId, async (transaction, tenancy) => {
+    if (tenancy.status === 'approved') return;
+    assertStatus(tenancy, 'pending');
+    await updateTenancy(transaction, tenancyId, { status: 'approved', decidedAt: now });
+    await updateRoom(transaction, tenancy.roomId, { occupancy: 'occupied' });
+
+    const notifications = [buildApprovalNotification(tenancy)];
+    for (const { id, userId } of await listRoomTenancies(transaction, tenancy.roomId, 'pending')) {
+      await updateTenancy(transaction, id, { status: 'rejected', decidedAt: now });
+      notifications.push(buildRejectionNotification({ ...tenancy, id, userId }, null));
+    }
+    await createNotifications(transaction, notifications, now);
+  });
+}
+
+export function rejectTenancy(
+  { database, clock }: ServerContext,
+  owner: Owner,
+  tenancyId: string,
+  reason: string,
+): Promise<TenancyResult> {
+  const now = clock.now();
+  return changeTenancy(database, owner, tenancyId, async (transaction, tenancy) => {
+    if (tenancy.status === 'rejected' && tenancy.rejectReason === reason) return;
+    assertStatus(tenancy, 'pending');
+    await updateTenancy(transaction, tenancyId, { status: 'rejected', rejectReason: reason, decidedAt: now });
+    await createNotifications(transaction, [buildRejectionNotification(tenancy, reason)], now);
+  });
+}
+
+/** The caller holds the locks of `changeTenancy`. */
+export async function markTenancyEnded(
+  transaction: Database,
+  tenancy: TenancyResult,
+  now: Date,
+): Promise<void> {
+  await updateTenancy(transaction, tenancy.id, { status: 'ended', endedAt: now });
+  await updateRoom(transaction, tenancy.roomId, { occupancy: 'vacant' });
+}
+
+export function endTenancy(
+  { database, clock }: ServerContext,
+  owner: Owner,
+  tenancyId: string,
+  { allowUnpaidBills }: { allowUnpaidBills?: boolean },
+): Promise<TenancyResult> {
+  return changeTenancy(database, owner, tenancyId, async (transaction, tenancy) => {
+    if (tenancy.status === 'ended') return;
+    assertStatus(tenancy, 'approved');
+    const unpaidBillCount = await countUnpaidBills(transaction, tenancyId);
+    if (unpaidBillCount > 0 && !allowUnpaidBills) {
+      throw new ApiError(
+        'TENANCY_HAS_UNPAID_BILLS',
+        `Tenancy ${tenancyId} has ${unpaidBillCount} unpaid bills, which would become read-only; send allowUnpaidBills: true to end it.`,
+      );
+    }
+    await markTenancyEnded(transaction, tenancy, clock.now());
+  });
+}
