@@ -25,9 +25,9 @@ export const repairSchema = z.object({
   photoKeys: z.array(mediaKeySchema),
   status: repairStatusSchema,
   statusHistory: z
-    .array(z.object({ status: repairStatusSchema, at: z.iso.datetime() }))
+    .array(z.object({ status: repairStatusSchema, at: timestampSchema }))
     .describe('Oldest first.'),
-  notes: z.array(z.object({ at: z.iso.datetime(), text: z.string() })).describe('Oldest first.'),
+  notes: z.array(z.object({ at: timestampSchema, text: z.string() })).describe('Oldest first.'),
   createdAt: timestampSchema,
 });
 export type Repair = z.input<typeof repairSchema>;

@@ -8,6 +8,10 @@ import * as bills from './migrations/0004-bills';
 import * as notifications from './migrations/0005-notifications';
 import * as emails from './migrations/0006-emails';
 import * as rateLimits from './migrations/0007-rate-limits';
+import * as repairs from './migrations/0008-repairs';
+import * as packages from './migrations/0009-packages';
+import * as announcements from './migrations/0010-announcements';
+import * as leases from './migrations/0011-leases';
 
 // MySQL cannot roll DDL back, so each statement of a migration must be safe to run twice.
 const MIGRATIONS: Record<string, Migration> = {
@@ -18,6 +22,10 @@ const MIGRATIONS: Record<string, Migration> = {
   '0005-notifications': notifications,
   '0006-emails': emails,
   '0007-rate-limits': rateLimits,
+  '0008-repairs': repairs,
+  '0009-packages': packages,
+  '0010-announcements': announcements,
+  '0011-leases': leases,
 };
 
 function createMigrator(database: Database): Migrator {
