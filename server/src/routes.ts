@@ -1,3 +1,17 @@
+import { registerRepairManagementRoutes } from './repairs/repair.management-routes';
+import { registerRepairRoutes } from './repairs/repair.routes';
+import { registerPackageManagementRoutes } from './packages/package.management-routes';
+import { registerPackageRoutes } from './packages/package.routes';
+import { registerAnnouncementManagementRoutes } from './announcements/announcement.management-routes';
+import { registerAnnouncementRoutes } from './announcements/announcement.routes';
+import { registerLeaseManagementRoutes } from './leases/lease.management-routes';
+import { registerLeaseRoutes } from './leases/lease.routes';
+import { registerAuthRoutes } from './auth/auth.routes';
+import { registerUserRoutes } from './users/user.routes';
+import { registerNotificationRoutes } from './notifications/notification.routes';
+import { registerDeviceRoutes } from './devices/device.routes';
+import { registerMediaManagementRoutes } from './media/media.management-routes';
+import { registerPaymentQrRoutes } from './promptpay/payment-qr.routes';
 import { registerBillManagementRoutes } from './bills/bill.management-routes';
 import { registerBillRoutes } from './bills/bill.routes';
 import type { ServerContext } from './context';
@@ -17,12 +31,21 @@ import { registerTenancyRoutes } from './tenancies/tenancy.routes';
 
 export function registerRoutes(app: AppInstance, context: ServerContext): void {
   registerHealthRoutes(app, context);
+  registerAuthRoutes(app, context);
+  registerUserRoutes(app, context);
+  registerDeviceRoutes(app, context);
+  registerNotificationRoutes(app, context);
   registerPropertyRoutes(app, context);
   registerTenancyRoutes(app, context);
   registerBillRoutes(app, context);
+  registerPaymentQrRoutes(app, context);
   registerSlipRoutes(app, context);
   registerReceiptRoutes(app, context);
   registerMediaRoutes(app, context);
+  registerRepairRoutes(app, context);
+  registerPackageRoutes(app, context);
+  registerAnnouncementRoutes(app, context);
+  registerLeaseRoutes(app, context);
 
   registerPropertyManagementRoutes(app, context);
   registerRoomManagementRoutes(app, context);
@@ -30,5 +53,10 @@ export function registerRoutes(app: AppInstance, context: ServerContext): void {
   registerBillManagementRoutes(app, context);
   registerSlipManagementRoutes(app, context);
   registerReceiptManagementRoutes(app, context);
+  registerMediaManagementRoutes(app, context);
+  registerRepairManagementRoutes(app, context);
+  registerPackageManagementRoutes(app, context);
+  registerAnnouncementManagementRoutes(app, context);
+  registerLeaseManagementRoutes(app, context);
   registerEventManagementRoutes(app, context);
 }

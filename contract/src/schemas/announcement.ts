@@ -15,9 +15,11 @@ export const managedAnnouncementSchema = z.object({
   deletedAt: deletedAtSchema,
 });
 export type ManagedAnnouncement = z.input<typeof managedAnnouncementSchema>;
+export type ManagedAnnouncementResult = z.output<typeof managedAnnouncementSchema>;
 
 export const announcementSchema = managedAnnouncementSchema.extend({ readAt: timestampSchema.nullable() });
 export type Announcement = z.input<typeof announcementSchema>;
+export type AnnouncementResult = z.output<typeof announcementSchema>;
 
 const announcementInputSchema = z.strictObject({
   title: createTextSchema(MAX_ANNOUNCEMENT_TITLE_LENGTH),
