@@ -16,7 +16,7 @@ function hasValidCheckDigit(taxId: string): boolean {
 }
 
 function normalizePromptPay({ type, id }: PromptPay): PromptPay {
-  const digits = normalizeCode(id);
+  const digits = normalizeCode(id).replace(/[().]/g, '');
   return { type, id: type === 'phone' ? digits.replace(/^(\+|00)?660?(?=\d{9}$)/, '0') : digits };
 }
 

@@ -25,6 +25,7 @@ export async function attachMedia(
     .selectFrom('media')
     .selectAll()
     .where('mediaKey', 'in', mediaKeys)
+    .where('isStored', '=', true)
     .where('purpose', '=', purpose)
     .where('propertyId', '=', resource.propertyId)
     .where((builder) => builder('uploaderUserId', 'is', null).or('uploaderUserId', '=', resource.userId))
@@ -77,4 +78,19 @@ export async function detachMedia(
         .where('media_references.mediaKey', 'in', mediaKeys),
     )
     .execute();
+}
+
+export async function hasMediaReference(
+  database: Database,
+  mediaKey: string,
+  userId: string,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('media_references')
+    .select('resourceId')
+    .where('mediaKey', '=', mediaKey)
+    .where('userId', '=', userId)
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
 }

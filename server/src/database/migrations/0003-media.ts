@@ -14,6 +14,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     contentType VARCHAR(40) NOT NULL,
     bankCode VARCHAR(10),
     transactionRef VARCHAR(100),
+    isStored BOOLEAN NOT NULL,
     createdAt DATETIME(3) NOT NULL,
     unreferencedSince DATETIME(3),
     KEY media_unreferenced (unreferencedSince),

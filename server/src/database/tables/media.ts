@@ -1,4 +1,5 @@
 import type { MediaPurpose } from '@hongdee/contract/schemas/media';
+import type { SqlBool } from 'kysely';
 
 export interface MediaTable {
   mediaKey: string;
@@ -10,6 +11,8 @@ export interface MediaTable {
   /** Read from a slip image's QR code at upload. */
   bankCode: string | null;
   transactionRef: string | null;
+  /** False while the file is being written or purged. Such a row cannot be attached or read. */
+  isStored: SqlBool;
   createdAt: Date;
   /** Null while a resource references the file. */
   unreferencedSince: Date | null;

@@ -1,0 +1,79 @@
+import { MAX_IMAGE_BYTES, MAX_MANAGEMENT_FILE_BYTES } from '@hongdee/contract/limits';
+import { isTenantMediaPurpose, type MediaPurpose, type UploadedMedia } from '@hongdee/contract/schemas/media';
+import type { FastifyBaseLogger } from 'fastify';
+
+import type { ServerContext } from '../context';
+import { CONTENT_TYPES, detectExtension, type FileExtension, isCompletePdf } from './file-format';
+import { normalizeImage } from './image-normalization';
+import { insertMedia, markMediaStored } from './media.repository';
+import { readSlipReference, type SlipReference } from './slip-qr';
+import { createUploadQueue } from './upload-queue';
+import { createId } from '../database/ids';
+import { ApiError } from '../http/api-error';
+
+interface Upload {
+  content: Buffer;
+  purpose: MediaPurpose;
+  propertyId: string;
+  uploaderUserId: string | null;
+}
+
+interface PreparedFile {
+  content: Buffer;
+  extension: FileExtension;
+  slipReference?: SlipReference;
+}
+
+// Separate queues keep a landlord's large photos from delaying slips. Together they use three of Node's
+// four I/O threads, which leaves one for file access and password hashing.
+const enqueueTenantUpload = createUploadQueue({ concurrency: 2, maxQueuedBytes: 50 * MAX_IMAGE_BYTES });
+const enqueueManagementUpload = createUploadQueue({
+  concurrency: 1,
+  maxQueuedBytes: 5 * MAX_MANAGEMENT_FILE_BYTES,
+});
+
+async function prepareFile({ content, purpose }: Upload, logger: FastifyBaseLogger): Promise<PreparedFile> {
+  const extension = detectExtension(content);
+  if (extension === undefined || (extension === 'pdf' && purpose !== 'lease')) {
+    const formats = purpose === 'lease' ? 'JPEG, PNG or PDF' : 'JPEG or PNG';
+    throw new ApiError('UNSUPPORTED_MEDIA_TYPE', `A file with purpose ${purpose} must be ${formats}.`);
+  }
+
+  if (extension === 'pdf') {
+    if (!isCompletePdf(content)) throw new ApiError('UNSUPPORTED_MEDIA_TYPE', 'The PDF is truncated.');
+    return { content, extension };
+  }
+
+  const image = await normalizeImage(content, extension, purpose);
+  const slipReference = purpose === 'slip' ? await readSlipReference(image, logger) : undefined;
+  return { content: image, extension, slipReference };
+}
+
+/** Inserts the row before it writes the file, so the purge finds whatever a crash leaves behind. */
+export async function storeUpload(
+  { database, clock, mediaStorage }: ServerContext,
+  upload: Upload,
+  logger: FastifyBaseLogger,
+): Promise<UploadedMedia> {
+  const { purpose, propertyId, uploaderUserId } = upload;
+  const enqueueUpload = isTenantMediaPurpose(purpose) ? enqueueTenantUpload : enqueueManagementUpload;
+  const file = await enqueueUpload(upload.content.length, () => prepareFile(upload, logger));
+
+  const mediaKey = `${purpose}s/${createId()}.${file.extension}`;
+  const contentType = CONTENT_TYPES[file.extension];
+  const now = clock.now();
+  await insertMedia(database, {
+    ...file.slipReference,
+    mediaKey,
+    propertyId,
+    uploaderUserId,
+    purpose,
+    contentType,
+    isStored: false,
+    createdAt: now,
+    unreferencedSince: now,
+  });
+  await mediaStorage.writeFile(mediaKey, file.content, contentType);
+  await markMediaStored(database, mediaKey);
+  return { key: mediaKey };
+}

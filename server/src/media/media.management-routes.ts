@@ -1,0 +1,56 @@
+import { MAX_MANAGEMENT_FILE_BYTES } from '@hongdee/contract/limits';
+import {
+  managementUploadQuerySchema,
+  mediaFileSchema,
+  mediaParamsSchema,
+  uploadedMediaSchema,
+} from '@hongdee/contract/schemas/media';
+
+import type { ServerContext } from '../context';
+import { getMediaFile } from './media-download.service';
+import { sendMediaFile } from './media-response';
+import { storeUpload } from './media-upload.service';
+import { createUploadParser, UPLOAD_REQUEST_SCHEMA } from './multipart-upload';
+import type { AppInstance } from '../http/app-instance';
+
+export function registerMediaManagementRoutes(app: AppInstance, context: ServerContext): void {
+  app.post(
+    '/management/media',
+    {
+      config: { access: 'management' },
+      preValidation: createUploadParser(MAX_MANAGEMENT_FILE_BYTES),
+      schema: {
+        summary: 'Upload a package photo, a meter photo or a lease file',
+        description: `JPEG or PNG, or PDF for a lease; at most ${MAX_MANAGEMENT_FILE_BYTES} bytes. Images are downscaled.`,
+        querystring: managementUploadQuerySchema,
+        ...UPLOAD_REQUEST_SCHEMA,
+        response: { 201: uploadedMediaSchema },
+      },
+    },
+    async (request, reply) => {
+      const { propertyId } = request.property;
+      await context.rateLimiter.consumePoint('uploadsPerProperty', propertyId);
+      const upload = {
+        content: request.body.file,
+        purpose: request.query.purpose,
+        propertyId,
+        uploaderUserId: null,
+      };
+      return reply.status(201).send(await storeUpload(context, upload, request.log));
+    },
+  );
+
+  app.get(
+    '/management/media/*',
+    {
+      config: { access: 'management' },
+      schema: {
+        summary: "Download one of the property's files",
+        params: mediaParamsSchema,
+        response: { 200: mediaFileSchema },
+      },
+    },
+    async (request, reply) =>
+      sendMediaFile(reply, await getMediaFile(context, request.property, request.params['*'])),
+  );
+}
