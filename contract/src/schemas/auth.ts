@@ -25,12 +25,14 @@ export const verifySchema = registrationSchema.extend({
   verificationCode: createInputSchema((input) => parseDigitCode(input, VERIFICATION_CODE_LENGTH)),
 });
 export type VerifyBody = z.input<typeof verifySchema>;
+export type VerifyInput = z.output<typeof verifySchema>;
 
 export const loginSchema = z.object({
   email: emailInputSchema,
   password: createInputSchema(parseExistingPassword),
 });
 export type LoginBody = z.input<typeof loginSchema>;
+export type LoginInput = z.output<typeof loginSchema>;
 
 export const refreshTokenSchema = z.object({ refreshToken: z.string().min(1).max(2000) });
 
@@ -48,3 +50,6 @@ export const resetPasswordSchema = z.object({
   password: newPasswordInputSchema,
 });
 export type ResetPasswordBody = z.input<typeof resetPasswordSchema>;
+export type ResetPasswordInput = z.output<typeof resetPasswordSchema>;
+
+export const acceptedSchema = z.object({}).describe('The same whether or not the address has an account.');

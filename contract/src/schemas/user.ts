@@ -47,3 +47,4 @@ export const changePasswordSchema = z.object({
   newPassword: createInputSchema(parseNewPassword),
 });
 export type ChangePasswordBody = z.input<typeof changePasswordSchema>;
+export type ChangePasswordInput = z.output<typeof changePasswordSchema>;

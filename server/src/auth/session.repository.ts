@@ -1,4 +1,5 @@
 import type { Database } from '../database/connection';
+import type { SessionTable } from '../database/tables/accounts';
 import type { TenancyKeys } from '../tenancies/tenancy.repository';
 
 export interface Session {
@@ -33,4 +34,44 @@ export async function findSession(
     session: { sessionId, userId },
     tenancy: tenancyId && propertyId ? { tenancyId, userId, propertyId } : null,
   };
+}
+
+export function lockSession(
+  transaction: Database,
+  sessionId: string,
+  now: Date,
+): Promise<SessionTable | undefined> {
+  return transaction
+    .selectFrom('sessions')
+    .selectAll()
+    .where('id', '=', sessionId)
+    .where('expiresAt', '>', now)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
+export async function insertSession(transaction: Database, session: SessionTable): Promise<void> {
+  await transaction.insertInto('sessions').values(session).execute();
+}
+
+export async function updateSession(
+  transaction: Database,
+  sessionId: string,
+  changes: Pick<SessionTable, 'lastUsedTokenId' | 'expiresAt'>,
+): Promise<void> {
+  await transaction.updateTable('sessions').set(changes).where('id', '=', sessionId).execute();
+}
+
+export async function deleteSession(transaction: Database, sessionId: string): Promise<void> {
+  await transaction.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+export async function deleteUserSessions(
+  transaction: Database,
+  userId: string,
+  exceptSessionId?: string,
+): Promise<void> {
+  let query = transaction.deleteFrom('sessions').where('userId', '=', userId);
+  if (exceptSessionId) query = query.where('id', '!=', exceptSessionId);
+  await query.execute();
 }

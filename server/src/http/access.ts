@@ -8,6 +8,7 @@ import type { ServerContext } from '../context';
 import type { PropertyOwner } from '../database/owner';
 import { hashApiKey } from '../properties/api-key';
 import { findPropertyIdByApiKeyHash } from '../properties/property.repository';
+import { createRequestLimiter, type RequestLimiter } from '../rate-limits/rate-limiter';
 import { hasEndedTenancy, type TenancyKeys } from '../tenancies/tenancy.repository';
 
 /**
@@ -36,15 +37,21 @@ function getBearerToken(request: FastifyRequest): string {
   return token;
 }
 
-async function authorizeProperty(request: FastifyRequest, { database }: ServerContext): Promise<void> {
+async function authorizeProperty(
+  request: FastifyRequest,
+  { database }: ServerContext,
+  limiter: RequestLimiter,
+): Promise<void> {
   const propertyId = await findPropertyIdByApiKeyHash(database, hashApiKey(getBearerToken(request)));
   if (!propertyId) throw new ApiError('UNAUTHORIZED', 'The API key is invalid or was rotated.');
+  await limiter.consumePoint(propertyId);
   request.property = { propertyId };
 }
 
 async function authorizeTenant(
   request: FastifyRequest,
   { database, clock }: ServerContext,
+  limiter: RequestLimiter,
   access: AccessLevel,
 ): Promise<void> {
   const now = clock.now();
@@ -53,6 +60,7 @@ async function authorizeTenant(
   if (!result) throw new ApiError('UNAUTHORIZED', 'The session is revoked or expired.');
 
   const { session, tenancy } = result;
+  await limiter.consumePoint(session.userId);
   request.session = session;
   if (tenancy) {
     request.tenancy = tenancy;
@@ -63,8 +71,11 @@ async function authorizeTenant(
   throw new ApiError('TENANCY_REQUIRED', `User ${session.userId} has no approved tenancy.`);
 }
 
-/** Enforces each route's `config.access`. A route that declares none fails at startup. */
+/** Enforces each route's `config.access` and the request rate. A route without `access` fails at startup. */
 export function registerAccessControl(app: AppInstance, context: ServerContext): void {
+  const userLimiter = createRequestLimiter('requestsPerUser');
+  const propertyLimiter = createRequestLimiter('requestsPerProperty');
+
   app.decorateRequest('session');
   app.decorateRequest('tenancy');
   app.decorateRequest('property');
@@ -77,7 +88,7 @@ export function registerAccessControl(app: AppInstance, context: ServerContext):
     const { access } = request.routeOptions.config;
     if (access === undefined || access === 'public') return;
     await (access === 'management'
-      ? authorizeProperty(request, context)
-      : authorizeTenant(request, context, access));
+      ? authorizeProperty(request, context, propertyLimiter)
+      : authorizeTenant(request, context, userLimiter, access));
   });
 }

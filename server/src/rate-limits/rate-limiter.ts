@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 
 import type { Pool } from 'mysql2';
-import { RateLimiterMySQL, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterMySQL, RateLimiterRes } from 'rate-limiter-flexible';
 
-import { RATE_LIMITS, type RateLimitName } from './rate-limits';
+import { RATE_LIMITS, type RateLimitName, REQUEST_RATE_LIMITS } from './rate-limits';
 import { ApiError } from '../http/api-error';
 
 /** Takes its own connection, so call it outside a transaction. `subject` is a user id or an address. */
@@ -16,6 +16,22 @@ export interface RateLimiter {
 /** Keeps e-mail and IP addresses out of the table, and every key within its column. */
 function hashSubject(subject: string): string {
   return createHash('sha256').update(subject).digest('base64url');
+}
+
+async function consumeCounterPoint(
+  counter: RateLimiterMySQL | RateLimiterMemory,
+  key: string,
+): Promise<void> {
+  try {
+    await counter.consume(key);
+  } catch (rejection) {
+    if (!(rejection instanceof RateLimiterRes)) throw rejection;
+    throw new ApiError(
+      'RATE_LIMITED',
+      `Rate limit ${counter.keyPrefix} allows ${counter.points} requests in ${counter.duration} seconds.`,
+      { retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000) },
+    );
+  }
 }
 
 export function createRateLimiter(pool: Pool, databaseName: string): RateLimiter {
@@ -33,23 +49,21 @@ export function createRateLimiter(pool: Pool, databaseName: string): RateLimiter
   }
 
   return {
-    async consumePoint(name, subject) {
-      try {
-        await createCounter(name).consume(hashSubject(subject));
-      } catch (rejection) {
-        if (!(rejection instanceof RateLimiterRes)) throw rejection;
-        const { points, duration } = RATE_LIMITS[name];
-        throw new ApiError(
-          'RATE_LIMITED',
-          `Rate limit ${name} allows ${points} requests in ${duration} seconds.`,
-          {
-            retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000),
-          },
-        );
-      }
-    },
+    consumePoint: (name, subject) => consumeCounterPoint(createCounter(name), hashSubject(subject)),
     async resetPoints(name, subject) {
-      await createCounter(name).delete(hashSubject(subject));
+      // Deleting the row would deadlock concurrent calls of consumePoint, which each insert it again.
+      await createCounter(name).set(hashSubject(subject), 0, RATE_LIMITS[name].duration);
     },
   };
+}
+
+/** Counts in this process's memory, so a request costs no SQL statement. */
+export interface RequestLimiter {
+  /** Counts one request of a user or property, and throws `RATE_LIMITED` past the limit. */
+  consumePoint: (subjectId: string) => Promise<void>;
+}
+
+export function createRequestLimiter(name: keyof typeof REQUEST_RATE_LIMITS): RequestLimiter {
+  const counter = new RateLimiterMemory({ ...REQUEST_RATE_LIMITS[name], keyPrefix: name });
+  return { consumePoint: (subjectId) => consumeCounterPoint(counter, subjectId) };
 }

@@ -2,6 +2,11 @@ import type { Kysely } from 'kysely';
 
 import { createTable, UUID } from './create-table';
 
+const CODE_COLUMNS = `
+    codeHash BINARY(32) NOT NULL,
+    codeExpiresAt DATETIME(3) NOT NULL,
+    attemptCount TINYINT UNSIGNED NOT NULL`;
+
 export async function up(database: Kysely<unknown>): Promise<void> {
   await createTable(
     database,
@@ -26,9 +31,34 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     `
     id ${UUID} PRIMARY KEY,
     userId ${UUID} NOT NULL,
+    lastUsedTokenId ${UUID},
     createdAt DATETIME(3) NOT NULL,
     expiresAt DATETIME(3) NOT NULL,
     KEY sessions_expiry (expiresAt),
     FOREIGN KEY (userId) REFERENCES users (id) ON DELETE CASCADE`,
+  );
+
+  await createTable(
+    database,
+    'registrations',
+    `
+    id ${UUID} PRIMARY KEY,
+    email VARCHAR(254) NOT NULL,
+    passwordHash VARCHAR(255) NOT NULL,
+    displayName VARCHAR(100) NOT NULL,
+    phone VARCHAR(20),
+    locale ENUM('th', 'en') NOT NULL,
+    ${CODE_COLUMNS},
+    KEY registrations_email (email),
+    KEY registrations_expiry (codeExpiresAt)`,
+  );
+
+  await createTable(
+    database,
+    'password_resets',
+    `
+    email VARCHAR(254) PRIMARY KEY,
+    ${CODE_COLUMNS},
+    KEY password_resets_expiry (codeExpiresAt)`,
   );
 }
