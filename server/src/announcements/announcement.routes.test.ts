@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createUnreadAnnouncement, TEST_ANNOUNCEMENT } from './testing/announcement-fixtures';
+import { REQUEST_COUNT, startConcurrently } from '../testing/concurrent-requests';
 import { createApprovedTenant, createPendingTenant } from '../testing/fixtures';
 import { clock, database } from '../testing/test-server';
 
@@ -77,10 +78,10 @@ describe('POST /announcements/:id/read', () => {
     const { tenantClient, announcement } = await createUnreadAnnouncement();
 
     const results = await Promise.all(
-      Array.from({ length: 20 }, () => tenantClient.markAnnouncementRead(announcement.id)),
+      startConcurrently(() => tenantClient.markAnnouncementRead(announcement.id)),
     );
 
-    expect(results).toMatchObject(Array(20).fill({ readAt: clock.now().toISOString() }));
+    expect(results).toMatchObject(Array(REQUEST_COUNT).fill({ readAt: clock.now().toISOString() }));
   });
 
   it('marks the announcement for that tenant only', async () => {

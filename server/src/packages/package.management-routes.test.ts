@@ -4,6 +4,7 @@ import { SAMPLE_IMAGE } from '@hongdee/dev/fixtures/sample-image';
 import { describe, expect, it } from 'vitest';
 
 import { createWaitingPackage } from './testing/package-fixtures';
+import { startConcurrently } from '../testing/concurrent-requests';
 import { createApprovedTenant, createLandlord, createPendingTenant } from '../testing/fixtures';
 import { clock } from '../testing/test-server';
 
@@ -76,7 +77,7 @@ describe('POST /management/packages', () => {
     const { tenantClient, managementClient, tenancyId } = await createApprovedTenant();
     const body = { id: randomUUID(), tenancyId };
 
-    await Promise.all(Array.from({ length: 20 }, () => managementClient.createPackage(body)));
+    await Promise.all(startConcurrently(() => managementClient.createPackage(body)));
 
     expect((await tenantClient.listNotifications()).items).toMatchObject([
       { resourceId: body.id },

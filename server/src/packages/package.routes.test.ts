@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createWaitingPackage } from './testing/package-fixtures';
+import { startConcurrently } from '../testing/concurrent-requests';
 import { createApprovedTenant, createPendingTenant } from '../testing/fixtures';
 import { clock } from '../testing/test-server';
 
@@ -60,7 +61,7 @@ describe('POST /packages/:id/collect', () => {
   it('records one event for 20 concurrent requests', async () => {
     const { tenantClient, managementClient, packageId } = await createWaitingPackage();
 
-    await Promise.all(Array.from({ length: 20 }, () => tenantClient.collectPackage(packageId)));
+    await Promise.all(startConcurrently(() => tenantClient.collectPackage(packageId)));
 
     expect((await managementClient.listEvents()).items).toMatchObject([
       { type: 'tenancy_requested' },

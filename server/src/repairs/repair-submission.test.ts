@@ -8,6 +8,7 @@ import { removeRepairPhotos } from './repair.repository';
 import { createSubmittedRepair, TEST_REPAIR } from './testing/repair-fixtures';
 import { runTransaction } from '../database/transaction';
 import { RATE_LIMITS } from '../rate-limits/rate-limits';
+import { startConcurrently } from '../testing/concurrent-requests';
 import { createApprovedTenant, createPendingTenant } from '../testing/fixtures';
 import { clock, context, database } from '../testing/test-server';
 
@@ -113,7 +114,7 @@ describe('POST /repairs', () => {
     const { tenantClient, managementClient } = await createApprovedTenant();
     const body = { ...TEST_REPAIR, id: randomUUID(), photoKeys: await uploadPhotos(tenantClient, 1) };
 
-    await Promise.all(Array.from({ length: 20 }, () => tenantClient.submitRepair(body)));
+    await Promise.all(startConcurrently(() => tenantClient.submitRepair(body)));
 
     expect((await tenantClient.listRepairs()).items).toMatchObject([body]);
     expect((await managementClient.listEvents()).items).toMatchObject([

@@ -2,6 +2,7 @@ import { MAX_REPAIR_NOTE_COUNT } from '@hongdee/contract/limits';
 import { describe, expect, it } from 'vitest';
 
 import { createSubmittedRepair } from './testing/repair-fixtures';
+import { REQUEST_COUNT, startConcurrently } from '../testing/concurrent-requests';
 import { createLandlord } from '../testing/fixtures';
 import { clock, database } from '../testing/test-server';
 
@@ -109,12 +110,10 @@ describe('PATCH /management/repairs/:id note', () => {
     const { tenantClient, managementClient, repair } = await createSubmittedRepair();
 
     await Promise.all(
-      Array.from({ length: 20 }, (_, index) =>
-        managementClient.updateRepair(repair.id, { note: `Note ${index}` }),
-      ),
+      startConcurrently((index) => managementClient.updateRepair(repair.id, { note: `Note ${index}` })),
     );
 
-    expect((await tenantClient.getRepair(repair.id)).notes).toHaveLength(20);
+    expect((await tenantClient.getRepair(repair.id)).notes).toHaveLength(REQUEST_COUNT);
   });
 
   it('refuses only the note past the limit', async () => {

@@ -7,6 +7,7 @@ import type { Database } from '../database/connection';
 import { filterByOwner, type Owner } from '../database/owner';
 import { selectPage, type SortOrder } from '../database/pagination';
 import type { RepairTable, RepairUpdateTable } from '../database/tables/repairs';
+import { readSnapshot } from '../database/transaction';
 import { requireFound } from '../http/api-error';
 import { detachMedia } from '../media/media-reference.repository';
 import type { TenancyKeys } from '../tenancies/tenancy.repository';
@@ -55,14 +56,16 @@ async function loadRepairDetails(database: Database, rows: RepairRow[]): Promise
   });
 }
 
-export async function findRepair(
+export function findRepair(
   database: Database,
   owner: Owner,
   repairId: string,
 ): Promise<RepairWithKeys | undefined> {
-  const rows = await selectRepairs(database, owner).where('id', '=', repairId).execute();
-  const [repair] = await loadRepairDetails(database, rows);
-  return repair;
+  return readSnapshot(database, async (snapshot) => {
+    const rows = await selectRepairs(snapshot, owner).where('id', '=', repairId).execute();
+    const [repair] = await loadRepairDetails(snapshot, rows);
+    return repair;
+  });
 }
 
 export async function getRepair(database: Database, owner: Owner, repairId: string): Promise<RepairWithKeys> {
@@ -80,15 +83,17 @@ export async function lockRepair(
   return requireFound(repair, `Repair ${repairId}`);
 }
 
-export async function listRepairs(
+export function listRepairs(
   database: Database,
   owner: Owner,
   listQuery: RepairListQuery,
 ): Promise<Page<RepairResult>> {
-  let query = selectRepairs(database, owner);
-  if (listQuery.status) query = query.where('status', '=', listQuery.status);
-  const page = await selectPage(query, REPAIR_ORDER, listQuery);
-  return { ...page, items: await loadRepairDetails(database, page.items) };
+  return readSnapshot(database, async (snapshot) => {
+    let query = selectRepairs(snapshot, owner);
+    if (listQuery.status) query = query.where('status', '=', listQuery.status);
+    const page = await selectPage(query, REPAIR_ORDER, listQuery);
+    return { ...page, items: await loadRepairDetails(snapshot, page.items) };
+  });
 }
 
 export async function insertRepair(transaction: Database, repair: Insertable<RepairTable>): Promise<void> {

@@ -16,7 +16,7 @@ import { recordEvent } from '../events/event.repository';
 import { ApiError } from '../http/api-error';
 import { attachMedia } from '../media/media-reference.repository';
 import { createNotifications } from '../notifications/notify';
-import { findTenancy, type TenancyKeys } from '../tenancies/tenancy.repository';
+import { getTenancy, type TenancyKeys } from '../tenancies/tenancy.repository';
 import { lockApprovedTenancy } from '../tenancies/tenancy.service';
 
 /** The statuses that the landlord may set next. */
@@ -129,8 +129,8 @@ export function updateRepair(
 
     const now = clock.now();
     await appendRepairUpdate(transaction, repair, update, now);
-    const tenancy = await findTenancy(transaction, owner, repair.tenancyId);
-    if (tenancy?.status === 'approved') {
+    const tenancy = await getTenancy(transaction, owner, repair.tenancyId);
+    if (tenancy.status === 'approved') {
       await createNotifications(transaction, [buildRepairUpdatedNotification(repair, update)], now);
     }
     return getRepair(transaction, owner, repairId);
