@@ -1,25 +1,44 @@
-import type { EmailMessage } from './email-sender';
+import { type EmailMessage, EmailRefusedError } from './email-sender';
 import type { Database } from '../database/connection';
-import { createId } from '../database/ids';
+import { drainOutbox, type Outbox } from '../worker/outbox';
 import type { WorkerContext } from '../worker/worker-context';
+
+// A batch is sent concurrently, so its size is also the number of SMTP connections.
+const EMAIL_OUTBOX: Outbox = { table: 'email_outbox', batchSize: 5, deliverRows: deliverEmailRows };
+
+async function deliverEmailRows(
+  { database, emailSender, logger }: WorkerContext,
+  rowIds: number[],
+): Promise<number[]> {
+  const rows = await database
+    .selectFrom('email_outbox')
+    .select(['id', 'message'])
+    .where('id', 'in', rowIds)
+    .orderBy('id')
+    .execute();
+
+  const retryIds: number[] = [];
+  await Promise.all(
+    rows.map(async ({ id, message }) => {
+      try {
+        await emailSender.sendEmail(message);
+      } catch (error) {
+        logger.warn({ err: error }, `E-mail ${id} was not sent.`);
+        if (!(error instanceof EmailRefusedError)) retryIds.push(id);
+      }
+    }),
+  );
+  return retryIds;
+}
 
 /** Call it in the transaction of the change that `message` reports. */
 export async function enqueueEmail(transaction: Database, message: EmailMessage, now: Date): Promise<void> {
   await transaction
     .insertInto('email_outbox')
-    .values({ id: createId(), message: JSON.stringify(message), nextAttemptAt: now, createdAt: now })
+    .values({ message: JSON.stringify(message), nextAttemptAt: now, createdAt: now })
     .execute();
 }
 
-export async function deliverEmails({ database, clock, emailSender }: WorkerContext): Promise<void> {
-  const rows = await database
-    .selectFrom('email_outbox')
-    .selectAll()
-    .where('nextAttemptAt', '<=', clock.now())
-    .orderBy('id')
-    .execute();
-  for (const row of rows) {
-    await emailSender.sendEmail(row.message);
-    await database.deleteFrom('email_outbox').where('id', '=', row.id).execute();
-  }
+export function deliverEmails(context: WorkerContext, signal?: AbortSignal): Promise<void> {
+  return drainOutbox(context, EMAIL_OUTBOX, signal);
 }

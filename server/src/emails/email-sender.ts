@@ -5,6 +5,9 @@ export interface EmailMessage {
   text: string;
 }
 
+/** The mail server refused the recipient or the content permanently, so a retry cannot succeed. */
+export class EmailRefusedError extends Error {}
+
 export interface EmailSender {
   /** Rejects unless the mail server accepted `message`. */
   sendEmail: (message: EmailMessage) => Promise<void>;

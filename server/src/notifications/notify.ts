@@ -11,7 +11,7 @@ export interface NewNotification {
   texts: NotificationTexts;
 }
 
-/** Inserts inbox entries and their outbox rows. Call it in the transaction of the change that they report. */
+/** Inserts inbox entries and a push per device. Call it in the transaction of the change that they report. */
 export async function createNotifications(
   transaction: Database,
   notifications: NewNotification[],
@@ -30,9 +30,19 @@ export async function createNotifications(
   await transaction.insertInto('notifications').ignore().values(rows).execute();
   await transaction
     .insertInto('push_outbox')
-    .columns(['notificationId', 'nextAttemptAt'])
+    .columns(['notificationId', 'sessionId', 'createdAt', 'nextAttemptAt'])
     .expression(
-      transaction.selectFrom('notifications').select(['id', 'createdAt']).where('id', 'in', notificationIds),
+      transaction
+        .selectFrom('notifications')
+        .innerJoin('sessions', 'sessions.userId', 'notifications.userId')
+        .innerJoin('devices', 'devices.sessionId', 'sessions.id')
+        .select([
+          'notifications.id',
+          'devices.sessionId',
+          'notifications.createdAt',
+          'notifications.createdAt as nextAttemptAt',
+        ])
+        .where('notifications.id', 'in', notificationIds),
     )
     .execute();
 }

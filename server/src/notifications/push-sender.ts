@@ -12,6 +12,8 @@ export interface PushMessage extends Device {
 
 export interface PushFailure {
   messageId: string;
+  /** The platform's error text. It contains no token, so it can be logged. */
+  reason: string;
   /** The platform will never accept the token again. */
   isTokenInvalid: boolean;
 }

@@ -1,13 +1,10 @@
-import type { Generated, JSONColumnType } from 'kysely';
+import type { JSONColumnType } from 'kysely';
 
+import type { OutboxColumns } from './outbox';
 import type { EmailMessage } from '../../emails/email-sender';
 
-interface EmailOutboxTable {
-  id: string;
+interface EmailOutboxTable extends OutboxColumns {
   message: JSONColumnType<EmailMessage>;
-  attemptCount: Generated<number>;
-  nextAttemptAt: Date;
-  createdAt: Date;
 }
 
 export interface EmailTables {

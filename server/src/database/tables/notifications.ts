@@ -1,11 +1,14 @@
 import type { Locale } from '@hongdee/contract/locales';
 import type { NotificationType } from '@hongdee/contract/notifications';
-import type { Generated, JSONColumnType } from 'kysely';
+import type { Device } from '@hongdee/contract/schemas/notification';
+import type { JSONColumnType } from 'kysely';
+
+import type { OutboxColumns } from './outbox';
 
 /** Both languages are stored, so the inbox follows a later change of the user's locale. */
 export type NotificationTexts = Record<Locale, { title: string; body: string }>;
 
-export interface NotificationTable {
+interface NotificationTable {
   id: string;
   userId: string;
   type: NotificationType;
@@ -15,13 +18,26 @@ export interface NotificationTable {
   readAt: Date | null;
 }
 
-interface PushOutboxTable {
+interface DeviceTable extends Device {
+  sessionId: string;
+  updatedAt: Date;
+}
+
+/** One notification for the device of one session. */
+interface PushOutboxTable extends OutboxColumns {
   notificationId: string;
-  attemptCount: Generated<number>;
-  nextAttemptAt: Date;
+  sessionId: string;
+}
+
+/** Records that the bill's reminder for `dueDate` was created. */
+interface BillReminderTable {
+  billId: string;
+  dueDate: string;
 }
 
 export interface NotificationTables {
   notifications: NotificationTable;
+  devices: DeviceTable;
   push_outbox: PushOutboxTable;
+  bill_reminders: BillReminderTable;
 }
