@@ -5,7 +5,6 @@ import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 // Thailand has no daylight saving time. A zone name would need `Intl`, which differs by OS on Hermes.
@@ -21,17 +20,21 @@ export interface Clock {
 
 export const systemClock: Clock = { now: () => new Date() };
 
+/** Returns YYYY-MM-DDTHH:mm by UTC arithmetic: `formatInTimeZone` shifts a time that the host zone skips. */
+function getBangkokDateTime(instant: Instant): string {
+  return addHours(instant, BANGKOK_OFFSET_HOURS).toISOString().slice(0, 16);
+}
+
 export function getBangkokDate(instant: Instant): string {
-  return formatInTimeZone(instant, BANGKOK_OFFSET, 'yyyy-MM-dd');
+  return getBangkokDateTime(instant).slice(0, 10);
 }
 
 export function getBangkokPeriod(instant: Instant): string {
-  return formatInTimeZone(instant, BANGKOK_OFFSET, 'yyyy-MM');
+  return getBangkokDateTime(instant).slice(0, 7);
 }
 
-/** Uses UTC arithmetic: `formatInTimeZone` shifts a time that the host zone skips for daylight saving. */
 export function getBangkokTime(instant: Instant): string {
-  return addHours(instant, BANGKOK_OFFSET_HOURS).toISOString().slice(11, 16);
+  return getBangkokDateTime(instant).slice(11);
 }
 
 export function getBangkokInstant(date: string, time: string): Date {

@@ -36,6 +36,7 @@ export type ParseResult<Value> = { value: Value; error?: never } | { value?: nev
 export type InputParser<Value = string> = (input: string) => ParseResult<Value>;
 
 const THAI_DIGITS = '๐๑๒๓๔๕๖๗๘๙';
+const LINE_BREAKS = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 const CONTROL_CHARACTERS_AND_LONE_SURROGATES = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
 const SPACES_AND_DASHES = /[\s\u2010-\u2015-]/g;
@@ -44,9 +45,10 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-/** Trims `text` and removes the control and invisible characters that pasting adds. */
+/** Trims `text`, converts line breaks to LF and removes the control and invisible characters that pasting adds. */
 export function normalizeText(text: string): string {
   return text
+    .replace(LINE_BREAKS, '\n')
     .replace(CONTROL_CHARACTERS_AND_LONE_SURROGATES, '')
     .replace(INVISIBLE_CHARACTERS, '')
     .normalize('NFC')
@@ -76,7 +78,7 @@ export function parseText(input: string, maxLength: number): ParseResult<string>
 
 /** Parses a one-line name: each run of white space becomes one space. */
 export function parseName(input: string): ParseResult<string> {
-  return parseText(input.replace(/\s+/g, ' '), MAX_NAME_LENGTH);
+  return parseText(normalizeText(input).replace(/\s+/g, ' '), MAX_NAME_LENGTH);
 }
 
 export function parseRepairDescription(input: string): ParseResult<string> {
@@ -127,16 +129,23 @@ export interface DecimalFormat {
 
 export const AMOUNT_FORMAT: DecimalFormat = { decimalPlaces: 2, maxValue: MAX_AMOUNT };
 
-const CURRENCY_MARKS = /฿|บาท|บ\.$|THB|baht|\.-$/gi;
+const TYPOGRAPHIC_MINUS_SIGNS = /[\u2013\u2212]/g;
+const CURRENCY_PREFIX = /^(-?)\s*(?:฿|THB)\s*/i;
+const CURRENCY_SUFFIX = /(\.-)?\s*(฿|บาทถ้วน|บาท|บ\.?|THB|baht)?$/i;
 const DECIMAL_PATTERN = /^-?(\d+|[1-9]\d{0,2}([,\s]\d{3})+)?(\.\d*)?$/;
 const MAX_DECIMAL_INPUT_LENGTH = 40;
+
+/** Removes marks at the two ends only: `4500บาท50` must not become 450050. */
+function removeCurrencyMarks(text: string): string {
+  return text.replace(CURRENCY_PREFIX, '$1').replace(CURRENCY_SUFFIX, '');
+}
 
 /** Parses `4,500.50`, `฿4500`, `4500.-` or `๔๕๐๐ บาท`. It never rounds and never guesses a separator. */
 export function parseDecimal(input: string, { decimalPlaces, maxValue }: DecimalFormat): ParseResult<string> {
   const result = parseText(input, MAX_DECIMAL_INPUT_LENGTH);
   if (result.error) return result;
 
-  const text = convertThaiDigits(result.value).replace(CURRENCY_MARKS, '').replace('−', '-').trim();
+  const text = removeCurrencyMarks(convertThaiDigits(result.value).replace(TYPOGRAPHIC_MINUS_SIGNS, '-'));
   if (!/\d/.test(text) || !/^-?[\d.,\s]+$/.test(text)) return { error: { code: 'numberInvalid' } };
   if (!DECIMAL_PATTERN.test(text)) return { error: { code: 'separatorAmbiguous' } };
 

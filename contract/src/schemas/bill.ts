@@ -67,8 +67,8 @@ export const issueBillSchema = correctBillSchema.extend({
   tenancyId: idSchema,
   period: periodSchema,
   isFinal: z.boolean().default(false),
-  issuedAt: timestampSchema.optional(),
-  payment: importedPaymentSchema.optional().describe('Imports a paid bill. Nobody is notified.'),
+  issuedAt: timestampSchema.nullish().describe('Defaults to payment.paidAt, or else to the current time.'),
+  payment: importedPaymentSchema.nullish().describe('Imports a paid bill. Nobody is notified.'),
 });
 export type IssueBillBody = z.input<typeof issueBillSchema>;
 export type IssueBillInput = z.output<typeof issueBillSchema>;

@@ -52,10 +52,18 @@ export function createTextSchema(maxLength: number): z.ZodType<string, string> {
 
 type DecimalInputSchema = z.ZodType<string, string | number>;
 
+// More places than any field keeps, and fewer than floating-point error reaches at the largest reading.
+const JSON_NUMBER_DECIMAL_PLACES = 6;
+
+/** Drops the floating-point error of a JSON number: `135.1 - 120` arrives as 15.099999999999994. */
+function convertToDecimalText(input: string | number): string {
+  return typeof input === 'number' ? input.toFixed(JSON_NUMBER_DECIMAL_PLACES) : input;
+}
+
 function createNumericInputSchema(parse: InputParser): DecimalInputSchema {
   return z
-    .union([z.string(), z.number()])
-    .transform((input, context) => unwrapParseResult(parse(String(input)), context));
+    .union([z.string(), z.number()], 'Must be a decimal number, as a string or a number.')
+    .transform((input, context) => unwrapParseResult(parse(convertToDecimalText(input)), context));
 }
 
 export function createNonNegativeDecimalSchema(format: DecimalFormat): DecimalInputSchema {
@@ -85,6 +93,8 @@ const MAX_YEAR = 2200;
 
 /** Checks the year at the start of an ISO 8601 `value`, and names a Buddhist year as the cause. */
 function checkYear(value: string, context: z.RefinementCtx): void {
+  if (!/^\d{4}-/.test(value)) return;
+
   const year = Number(value.slice(0, 4));
   const gregorianYear = year - BUDDHIST_YEAR_OFFSET;
   if (gregorianYear >= MIN_YEAR && gregorianYear <= MAX_YEAR) {
@@ -94,12 +104,20 @@ function checkYear(value: string, context: z.RefinementCtx): void {
   }
 }
 
-export const dateSchema = z.iso.date().superRefine(checkYear);
+export const dateSchema = z.iso
+  .date('Must be a calendar date of the form YYYY-MM-DD.')
+  .superRefine(checkYear);
 export const periodSchema = z
   .string()
   .regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'Must have the form YYYY-MM.')
   .superRefine(checkYear);
-export const timestampSchema = z.codec(z.iso.datetime({ offset: true }).superRefine(checkYear), z.date(), {
+const timestampTextSchema = z.iso
+  .datetime({
+    offset: true,
+    error: 'Must be a timestamp with seconds and an offset, as in 2027-01-05T10:00:00+07:00.',
+  })
+  .superRefine(checkYear);
+export const timestampSchema = z.codec(timestampTextSchema, z.date(), {
   decode: (timestamp) => new Date(timestamp),
   encode: (date) => date.toISOString(),
 });
@@ -109,6 +127,8 @@ export const deletedAtSchema = timestampSchema
   .describe('Null, except in the reply to a repeated create of a resource that was since deleted.');
 
 export const idParamsSchema = z.object({ id: idSchema });
+/** For a route that takes no values, where ignoring one such as `amount` would mislead the caller. */
+export const emptyBodySchema = z.strictObject({}).nullish();
 export const noContentSchema = z.null().describe('No content');
 
 export const pageQuerySchema = z.object({

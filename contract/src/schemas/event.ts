@@ -34,7 +34,7 @@ const sequenceInputSchema = z.coerce.number().int().min(0);
 
 export const eventListQuerySchema = z.object({
   afterSequence: sequenceInputSchema.default(0),
-  cursor: sequenceInputSchema.optional().describe('A nextCursor. It replaces afterSequence.'),
+  cursor: sequenceInputSchema.optional().describe('A nextCursor. With afterSequence, the later one applies.'),
   limit: pageQuerySchema.shape.limit.unwrap().default(MAX_PAGE_SIZE),
 });
 export type EventListQuery = z.output<typeof eventListQuerySchema>;
