@@ -1,5 +1,5 @@
 import { subtractAmount, sumAmounts } from '@hongdee/contract/money';
-import type { BillStatus } from '@hongdee/contract/schemas/bill';
+import type { BillResult, BillStatus } from '@hongdee/contract/schemas/bill';
 import Big from 'big.js';
 
 import type { BillTable, SlipTable } from '../database/tables/bills';
@@ -20,15 +20,7 @@ export function calculateAmountDue(
 }
 
 /** Call it after a write to an unpaid bill and before the commit, which it then prevents. */
-export function assertPositiveAmountDue({
-  id,
-  total,
-  amountDue,
-}: {
-  id: string;
-  total: string;
-  amountDue: string;
-}): void {
+export function assertPositiveAmountDue({ id, total, amountDue }: BillResult): void {
   if (new Big(amountDue).gt(0)) return;
   throw new ApiError(
     'AMOUNT_DUE_NOT_POSITIVE',

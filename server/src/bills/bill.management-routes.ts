@@ -4,7 +4,12 @@ import {
   correctBillSchema,
   issueBillSchema,
 } from '@hongdee/contract/schemas/bill';
-import { createPageSchema, idParamsSchema, noContentSchema } from '@hongdee/contract/schemas/common';
+import {
+  createPageSchema,
+  emptyBodySchema,
+  idParamsSchema,
+  noContentSchema,
+} from '@hongdee/contract/schemas/common';
 
 import type { ServerContext } from '../context';
 import { getBill, listBills } from './bill.repository';
@@ -91,8 +96,9 @@ export function registerBillManagementRoutes(app: AppInstance, context: ServerCo
     {
       config: { access: 'management' },
       schema: {
-        summary: 'Record payment at the office',
+        summary: 'Record payment of the whole amount due at the office',
         params: idParamsSchema,
+        body: emptyBodySchema,
         response: { 200: billSchema },
       },
     },

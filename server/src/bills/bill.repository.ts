@@ -11,6 +11,7 @@ import { isDuplicateKeyError } from '../database/errors';
 import { filterByOwner, type Owner } from '../database/owner';
 import { selectPage, type SortOrder } from '../database/pagination';
 import type { BillTable } from '../database/tables/bills';
+import { readSnapshot } from '../database/transaction';
 import { ApiError, requireFound } from '../http/api-error';
 import { listActiveReceipts } from '../receipts/receipt.repository';
 import { listBillSlips } from '../slips/slip.repository';
@@ -70,15 +71,17 @@ async function loadBillDetails(database: Database, rows: BillRow[], now: Date): 
 }
 
 /** Also finds a deleted bill, for the reply to a repeated create. */
-export async function findBill(
+export function findBill(
   database: Database,
   owner: Owner,
   billId: string,
   now: Date,
 ): Promise<BillWithKeys | undefined> {
-  const rows = await selectBills(database, owner).where('bills.id', '=', billId).execute();
-  const [bill] = await loadBillDetails(database, rows, now);
-  return bill;
+  return readSnapshot(database, async (snapshot) => {
+    const rows = await selectBills(snapshot, owner).where('bills.id', '=', billId).execute();
+    const [bill] = await loadBillDetails(snapshot, rows, now);
+    return bill;
+  });
 }
 
 /** Throws `NOT_FOUND` for an unknown, foreign or deleted bill. */
@@ -103,12 +106,7 @@ export async function lockBill(transaction: Database, owner: Owner, billId: stri
     .execute();
 }
 
-export async function listBills(
-  database: Database,
-  owner: Owner,
-  listQuery: BillListQuery,
-  now: Date,
-): Promise<Page<BillResult>> {
+function selectFilteredBills(database: Database, owner: Owner, listQuery: BillListQuery, now: Date) {
   const { status, isPaid, tenancyId } = listQuery;
   let query = selectBills(database, owner).where('bills.deletedAt', 'is', null);
   if (tenancyId) query = query.where('bills.tenancyId', '=', tenancyId);
@@ -120,9 +118,23 @@ export async function listBills(
   } else if (status) {
     query = query.where('bills.status', '=', status);
   }
+  return query;
+}
 
-  const page = await selectPage(query, BILL_ORDER, listQuery);
-  return { ...page, items: await loadBillDetails(database, page.items, now) };
+export function listBills(
+  database: Database,
+  owner: Owner,
+  listQuery: BillListQuery,
+  now: Date,
+): Promise<Page<BillResult>> {
+  return readSnapshot(database, async (snapshot) => {
+    const page = await selectPage(
+      selectFilteredBills(snapshot, owner, listQuery, now),
+      BILL_ORDER,
+      listQuery,
+    );
+    return { ...page, items: await loadBillDetails(snapshot, page.items, now) };
+  });
 }
 
 export async function countUnpaidBills(database: Database, tenancyId: string): Promise<number> {

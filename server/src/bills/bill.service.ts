@@ -42,6 +42,11 @@ function hasSameLines(bill: BillResult, lines: CalculatedLine[]): boolean {
   );
 }
 
+/** Compares the fields that no correction changes, so that a reused id is not taken for a repeat. */
+function isSameBill(bill: BillResult, { tenancyId, period, isFinal }: IssueBillInput): boolean {
+  return bill.tenancyId === tenancyId && bill.period === period && bill.isFinal === isFinal;
+}
+
 function assertEditable({ id, status }: BillResult): void {
   if (status === 'unpaid' || status === 'overdue') return;
   throw new ApiError('BILL_NOT_EDITABLE', `Bill ${id} is ${status}; it must be unpaid or overdue.`);
@@ -53,12 +58,16 @@ export function issueBill(
   input: IssueBillInput,
 ): Promise<CreationResult<BillResult>> {
   const now = clock.now();
-  const { period, isFinal, dueDate, payment, issuedAt = now } = input;
+  const { period, isFinal, dueDate, payment } = input;
+  const issuedAt = input.issuedAt ?? payment?.paidAt ?? now;
   const { lines, total } = calculateBill(input.lines);
 
   return createOnce({
     clientId: input.id,
-    find: (id) => findBill(database, owner, id, now),
+    find: async (id) => {
+      const bill = await findBill(database, owner, id, now);
+      return bill && isSameBill(bill, input) ? bill : undefined;
+    },
     create: (id) =>
       runTransaction(database, async (transaction) => {
         const tenancyKeys = await lockApprovedTenancy(transaction, owner, input.tenancyId);

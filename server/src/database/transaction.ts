@@ -17,3 +17,12 @@ export function runTransaction<Result>(
     shouldRetry: ({ error }) => isDeadlockError(error),
   });
 }
+
+/** Runs the statements of `read` on one snapshot. Inside a transaction, the caller's row locks do that job. */
+export function readSnapshot<Result>(
+  database: Database,
+  read: (snapshot: Database) => Promise<Result>,
+): Promise<Result> {
+  if (database.isTransaction) return read(database);
+  return database.transaction().setIsolationLevel('repeatable read').execute(read);
+}

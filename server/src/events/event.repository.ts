@@ -7,7 +7,7 @@ import { incrementCounter } from '../properties/counter.repository';
 
 /**
  * Appends to the property's event feed. The counter stays locked until the commit, so events become
- * visible in sequence order. Call it last in a transaction, to hold that lock briefly.
+ * visible in sequence order. Call it late in a transaction, to hold that lock briefly.
  */
 export async function recordEvent(transaction: Database, event: Omit<EventTable, 'sequence'>): Promise<void> {
   const sequence = await incrementCounter(transaction, event.propertyId, 'eventSequence');
@@ -20,13 +20,13 @@ export async function recordEvent(transaction: Database, event: Omit<EventTable,
 export async function listEvents(
   database: Database,
   propertyId: string,
-  { afterSequence, cursor, limit }: EventListQuery,
+  { afterSequence, cursor = 0, limit }: EventListQuery,
 ): Promise<Page<EventResult>> {
   const rows = await database
     .selectFrom('events')
     .selectAll()
     .where('propertyId', '=', propertyId)
-    .where('sequence', '>', cursor ?? afterSequence)
+    .where('sequence', '>', Math.max(cursor, afterSequence))
     .orderBy('sequence')
     .limit(limit + 1)
     .execute();

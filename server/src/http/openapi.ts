@@ -1,6 +1,7 @@
 import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import { errorResponseSchema } from '@hongdee/contract/schemas/common';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { OpenAPIV3_1 } from 'openapi-types';
 
 import type { AccessLevel } from './access';
 import type { AppInstance } from './app-instance';
@@ -24,10 +25,22 @@ const transformRoute: SwaggerTransform = (document) => {
   });
 };
 
+/** @fastify/swagger marks every request body as required. One whose schema allows null may be omitted. */
+function markOptionalBodies(document: OpenAPIV3_1.Document): OpenAPIV3_1.Document {
+  for (const pathItem of Object.values(document.paths ?? {})) {
+    const body = pathItem?.post?.requestBody as OpenAPIV3_1.RequestBodyObject | undefined;
+    const schema = body?.content['application/json']?.schema;
+    const isNullable = schema?.anyOf?.some((option) => option.type === 'null');
+    if (body && isNullable) body.required = false;
+  }
+  return document;
+}
+
 /** Serves `/openapi.json`. It documents the routes that are registered after this call. */
 export async function registerOpenApi(app: AppInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
+      openapi: '3.1.0',
       info: { title: 'Hongdee API', version: '1.0.0' },
       components: {
         securitySchemes: {
@@ -39,5 +52,7 @@ export async function registerOpenApi(app: AppInstance): Promise<void> {
     transform: transformRoute,
   });
 
-  app.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, () => app.swagger());
+  app.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, () =>
+    markOptionalBodies(app.swagger() as OpenAPIV3_1.Document),
+  );
 }

@@ -7,9 +7,8 @@ import {
 } from '@hongdee/contract/schemas/property';
 
 import type { ServerContext } from '../context';
-import { findRoom, insertRoom, listRooms, updateRoom } from './room.repository';
+import { findRoom, getRoom, insertRoom, listRooms, updateRoom } from './room.repository';
 import { createOnce } from '../database/create-once';
-import { requireFound } from '../http/api-error';
 import type { AppInstance } from '../http/app-instance';
 
 export function registerRoomManagementRoutes(app: AppInstance, { database }: ServerContext): void {
@@ -32,8 +31,7 @@ export function registerRoomManagementRoutes(app: AppInstance, { database }: Ser
       config: { access: 'management' },
       schema: { summary: 'Get a room', params: idParamsSchema, response: { 200: roomSchema } },
     },
-    async ({ property, params }) =>
-      requireFound(await findRoom(database, property, params.id), `Room ${params.id}`),
+    (request) => getRoom(database, request.property, request.params.id),
   );
 
   app.post(
@@ -68,7 +66,7 @@ export function registerRoomManagementRoutes(app: AppInstance, { database }: Ser
       },
     },
     async ({ property, params, body }) => {
-      const room = requireFound(await findRoom(database, property, params.id), `Room ${params.id}`);
+      const room = await getRoom(database, property, params.id);
       await updateRoom(database, room.id, body);
       return { ...room, ...body };
     },

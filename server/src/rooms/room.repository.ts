@@ -8,13 +8,16 @@ import { isDuplicateKeyError } from '../database/errors';
 import { filterByOwner, type PropertyOwner } from '../database/owner';
 import { selectPage, type SortOrder } from '../database/pagination';
 import type { RoomTable } from '../database/tables/properties';
-import { ApiError } from '../http/api-error';
+import { ApiError, requireFound } from '../http/api-error';
 
 const ROOM_ORDER: SortOrder = {
   table: 'rooms',
   direction: 'asc',
   cursorSchema: z.object({ number: z.string() }),
 };
+
+/** Sorts 901 before 1001. */
+const ROOM_NUMBER_COLLATOR = new Intl.Collator('th', { numeric: true });
 
 function rethrowRoomError(error: unknown, roomNumber: string | undefined): never {
   if (!isDuplicateKeyError(error, 'rooms_number')) throw error;
@@ -56,6 +59,10 @@ export function findRoom(
     .executeTakeFirst();
 }
 
+export async function getRoom(database: Database, owner: PropertyOwner, roomId: string): Promise<Room> {
+  return requireFound(await findRoom(database, owner, roomId), `Room ${roomId}`);
+}
+
 /** Serializes the requests and decisions for one room. */
 export async function lockRoom(transaction: Database, roomId: string): Promise<void> {
   await transaction.selectFrom('rooms').select('id').where('id', '=', roomId).forUpdate().execute();
@@ -72,13 +79,13 @@ export function listRooms(
 }
 
 /** A room is open while it has no approved tenancy, whatever its `occupancy`. */
-export function listOpenRooms(database: Database, propertyId: string): Promise<Room[]> {
-  return database
+export async function listOpenRooms(database: Database, propertyId: string): Promise<Room[]> {
+  const rooms = await database
     .selectFrom('rooms')
     .leftJoin('tenancies', 'tenancies.approvedRoomId', 'rooms.id')
     .selectAll('rooms')
     .where('rooms.propertyId', '=', propertyId)
     .where('tenancies.id', 'is', null)
-    .orderBy('rooms.number')
     .execute();
+  return rooms.sort((left, right) => ROOM_NUMBER_COLLATOR.compare(left.number, right.number));
 }

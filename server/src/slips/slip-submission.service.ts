@@ -54,6 +54,15 @@ async function addSlip(
   const transactionRef = image?.transactionRef;
   if (transactionRef) assertTransactionRefUnused(bill, transactionRef);
   assertAcceptsSlip(bill);
+
+  await updateBill(transaction, bill.id, { status: 'slip_submitted' });
+  await recordEvent(transaction, {
+    propertyId: bill.propertyId,
+    type: 'slip_submitted',
+    resourceId: slipId,
+    createdAt: now,
+  });
+  // recordEvent holds the property's counter lock, so this also sees a concurrent slip on another bill.
   const otherBills = transactionRef
     ? await listOtherBillsByTransactionRef(transaction, bill, transactionRef)
     : [];
@@ -67,13 +76,6 @@ async function addSlip(
     transactionRef,
     isDuplicate: otherBills.length > 0,
     duplicateBillPeriod: otherBills.find((otherBill) => otherBill.userId === bill.userId)?.period,
-    createdAt: now,
-  });
-  await updateBill(transaction, bill.id, { status: 'slip_submitted' });
-  await recordEvent(transaction, {
-    propertyId: bill.propertyId,
-    type: 'slip_submitted',
-    resourceId: slipId,
     createdAt: now,
   });
 }

@@ -1,4 +1,4 @@
-import { createPageSchema, idParamsSchema } from '@hongdee/contract/schemas/common';
+import { createPageSchema, emptyBodySchema, idParamsSchema } from '@hongdee/contract/schemas/common';
 import {
   correctSlipSchema,
   rejectSlipSchema,
@@ -41,6 +41,7 @@ export function registerSlipManagementRoutes(app: AppInstance, context: ServerCo
       schema: {
         summary: 'Accept a slip, which pays its bill',
         params: idParamsSchema,
+        body: emptyBodySchema,
         response: { 200: slipSchema },
       },
     },

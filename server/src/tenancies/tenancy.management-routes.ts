@@ -7,9 +7,8 @@ import {
 } from '@hongdee/contract/schemas/tenancy';
 
 import type { ServerContext } from '../context';
-import { findTenancy, listTenancies } from './tenancy.repository';
+import { getTenancy, listTenancies } from './tenancy.repository';
 import { approveTenancy, endTenancy, rejectTenancy } from './tenancy.service';
-import { requireFound } from '../http/api-error';
 import type { AppInstance } from '../http/app-instance';
 
 export function registerTenancyManagementRoutes(app: AppInstance, context: ServerContext): void {
@@ -32,8 +31,7 @@ export function registerTenancyManagementRoutes(app: AppInstance, context: Serve
       config: { access: 'management' },
       schema: { summary: 'Get a tenancy', params: idParamsSchema, response: { 200: managedTenancySchema } },
     },
-    async ({ property, params }) =>
-      requireFound(await findTenancy(context.database, property, params.id), `Tenancy ${params.id}`),
+    (request) => getTenancy(context.database, request.property, request.params.id),
   );
 
   app.post(

@@ -8,7 +8,7 @@ import { isDuplicateKeyError } from '../database/errors';
 import { filterByOwner, type Owner } from '../database/owner';
 import { selectPage, type SortOrder } from '../database/pagination';
 import type { TenancyTable } from '../database/tables/properties';
-import { ApiError } from '../http/api-error';
+import { ApiError, requireFound } from '../http/api-error';
 
 /** The three columns by which a tenancy's resources are found. */
 export interface TenancyKeys {
@@ -55,6 +55,14 @@ export async function findTenancy(
 ): Promise<TenancyResult | undefined> {
   const row = await selectTenancies(database, owner).where('tenancies.id', '=', tenancyId).executeTakeFirst();
   return row && buildTenancy(row);
+}
+
+export async function getTenancy(
+  database: Database,
+  owner: Owner,
+  tenancyId: string,
+): Promise<TenancyResult> {
+  return requireFound(await findTenancy(database, owner, tenancyId), `Tenancy ${tenancyId}`);
 }
 
 /** Returns the user's pending or approved tenancy, or else the one that was requested last. */
@@ -130,6 +138,19 @@ export async function insertTenancy(transaction: Database, tenancy: Insertable<T
       `User ${tenancy.userId} already has a pending or approved tenancy.`,
     );
   }
+}
+
+export async function rejectPendingTenancies(
+  transaction: Database,
+  roomId: string,
+  now: Date,
+): Promise<void> {
+  await transaction
+    .updateTable('tenancies')
+    .set({ status: 'rejected', decidedAt: now })
+    .where('roomId', '=', roomId)
+    .where('status', '=', 'pending')
+    .execute();
 }
 
 export async function updateTenancy(

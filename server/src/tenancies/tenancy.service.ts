@@ -6,9 +6,11 @@ import { countUnpaidBills } from '../bills/bill.repository';
 import type { ServerContext } from '../context';
 import {
   findTenancy,
+  getTenancy,
   insertTenancy,
   listRoomTenancies,
   lockTenancy,
+  rejectPendingTenancies,
   type TenancyKeys,
   type TenancyRow,
   updateTenancy,
@@ -21,7 +23,7 @@ import { recordEvent } from '../events/event.repository';
 import { ApiError, requireFound } from '../http/api-error';
 import { createNotifications } from '../notifications/notify';
 import { lookUpProperty } from '../properties/property.service';
-import { findRoom, lockRoom, updateRoom } from '../rooms/room.repository';
+import { getRoom, lockRoom, updateRoom } from '../rooms/room.repository';
 
 function assertStatus(
   { id, status }: Pick<TenancyRow, 'id' | 'status'>,
@@ -51,14 +53,11 @@ export function changeTenancy(
   change: (transaction: Database, tenancy: TenancyResult) => Promise<void>,
 ): Promise<TenancyResult> {
   return runTransaction(database, async (transaction) => {
-    const readTenancy = async (): Promise<TenancyResult> =>
-      requireFound(await findTenancy(transaction, owner, tenancyId), `Tenancy ${tenancyId}`);
-
-    const { roomId } = await readTenancy();
+    const { roomId } = await getTenancy(transaction, owner, tenancyId);
     await lockRoom(transaction, roomId);
     await lockTenancy(transaction, owner, tenancyId);
-    await change(transaction, await readTenancy());
-    return readTenancy();
+    await change(transaction, await getTenancy(transaction, owner, tenancyId));
+    return getTenancy(transaction, owner, tenancyId);
   });
 }
 
@@ -69,10 +68,7 @@ async function createTenancyRequest(
   id: string,
 ): Promise<void> {
   const { id: propertyId } = await lookUpProperty(context, userId, input.propertyCode);
-  const room = requireFound(
-    await findRoom(context.database, { propertyId }, input.roomId),
-    `Room ${input.roomId}`,
-  );
+  const room = await getRoom(context.database, { propertyId }, input.roomId);
   const now = context.clock.now();
 
   await runTransaction(context.database, async (transaction) => {
@@ -136,12 +132,12 @@ export function approveTenancy(
     await updateTenancy(transaction, tenancyId, { status: 'approved', decidedAt: now });
     await updateRoom(transaction, tenancy.roomId, { occupancy: 'occupied' });
 
-    const notifications = [buildApprovalNotification(tenancy)];
-    for (const { id, userId } of await listRoomTenancies(transaction, tenancy.roomId, 'pending')) {
-      await updateTenancy(transaction, id, { status: 'rejected', decidedAt: now });
-      notifications.push(buildRejectionNotification({ ...tenancy, id, userId }, null));
-    }
-    await createNotifications(transaction, notifications, now);
+    const otherRequests = await listRoomTenancies(transaction, tenancy.roomId, 'pending');
+    await rejectPendingTenancies(transaction, tenancy.roomId, now);
+    const rejections = otherRequests.map(({ id, userId }) =>
+      buildRejectionNotification({ ...tenancy, id, userId }, null),
+    );
+    await createNotifications(transaction, [buildApprovalNotification(tenancy), ...rejections], now);
   });
 }
 
