@@ -1,4 +1,5 @@
 // Each function builds its own property and users, so tests in one file do not affect each other.
+import type { NotificationType } from '@hongdee/contract/notifications';
 import { ManagementClient } from '@hongdee/dev/clients/management-client';
 import { TenantClient } from '@hongdee/dev/clients/tenant-client';
 import { TEST_BILL, TEST_PROPERTY } from '@hongdee/dev/fixtures/test-data';
@@ -82,4 +83,28 @@ export async function createUnpaidBill(options?: TenantOptions) {
 export async function createSubmittedSlip(options?: TenantOptions) {
   const tenant = await createUnpaidBill(options);
   return { ...tenant, slip: await tenant.tenantClient.submitSlip(tenant.bill.id) };
+}
+
+export async function createPaidBill(options?: TenantOptions) {
+  const tenant = await createSubmittedSlip(options);
+  const slip = await tenant.managementClient.acceptSlip(tenant.slip.id);
+  return { ...tenant, slip, bill: await tenant.managementClient.getBill(tenant.bill.id) };
+}
+
+/** Adds a new user's pending request for an existing room. */
+export async function createRoomRequest({ propertyCode }: Landlord, roomId: string) {
+  const user = await createSignedInUser();
+  const tenancy = await user.tenantClient.requestTenancy({ propertyCode, roomId });
+  return { ...user, tenancyId: tenancy.id };
+}
+
+/** Returns the rows of the notifications table, which hold the texts of both languages. Oldest first. */
+export function listStoredNotifications(userId: string, type: NotificationType) {
+  return database
+    .selectFrom('notifications')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('type', '=', type)
+    .orderBy('id')
+    .execute();
 }
