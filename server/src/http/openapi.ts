@@ -29,7 +29,7 @@ const transformRoute: SwaggerTransform = (document) => {
 function markOptionalBodies(document: OpenAPIV3_1.Document): OpenAPIV3_1.Document {
   for (const pathItem of Object.values(document.paths ?? {})) {
     const body = pathItem?.post?.requestBody as OpenAPIV3_1.RequestBodyObject | undefined;
-    const schema = body?.content['application/json']?.schema;
+    const schema = body?.content['application/json']?.schema as { anyOf?: { type?: string }[] } | undefined;
     const isNullable = schema?.anyOf?.some((option) => option.type === 'null');
     if (body && isNullable) body.required = false;
   }
