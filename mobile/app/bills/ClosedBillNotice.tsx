@@ -1,0 +1,34 @@
+import type { Bill } from '@hongdee/contract/schemas/bill';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/app/components/Button';
+import { EmptyState } from '@/app/components/EmptyState';
+import { ScrollBody } from '@/app/components/ScrollBody';
+import { useTenantNavigation } from '@/app/navigation/routes';
+import { useLocale } from '@/hooks/useLocale';
+
+import { formatBillTitle } from './bill-text';
+
+/** Replaces a payment screen when its bill was paid, or its tenancy ended, while the screen was open. */
+export function ClosedBillNotice({ bill }: { bill: Bill }): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const navigation = useTenantNavigation();
+  return (
+    <ScrollBody
+      footer={
+        <Button
+          label={t('bills.viewBill')}
+          onPress={() => navigation.popTo('BillDetail', { billId: bill.id })}
+        />
+      }
+    >
+      <EmptyState
+        illustration="bill"
+        title={formatBillTitle(bill, t, locale)}
+        message={bill.status === 'paid' ? t('errors.BILL_ALREADY_PAID') : t('errors.TENANCY_ENDED')}
+      />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/app/components/EmptyState';
+import { PagedList } from '@/app/components/PagedList';
+import { Screen } from '@/app/components/Screen';
+
+import { BillHistoryRow } from './BillHistoryRow';
+import { useBills } from './useBills';
+
+export function PastBillsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('bills.pastBills')}>
+      <PagedList
+        query={useBills()}
+        renderItem={(bill) => <BillHistoryRow bill={bill} />}
+        emptyState={
+          <EmptyState illustration="bill" title={t('bills.emptyTitle')} message={t('bills.emptyMessage')} />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function ServicesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LeaseScreen(): null {
+  return null;
+}

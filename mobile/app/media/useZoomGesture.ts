@@ -1,0 +1,51 @@
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+const MAX_SCALE = 5;
+const DOUBLE_TAP_SCALE = 2.5;
+
+interface ZoomGesture {
+  gesture: ComposedGesture;
+  zoomStyle: ReturnType<typeof useAnimatedStyle<ViewStyle>>;
+}
+
+/** Keeps the edges of a view of `length`, scaled by `scale`, outside the window. */
+function clampOffset(offset: number, length: number, scale: number): number {
+  'worklet';
+  const maxOffset = (length * (scale - 1)) / 2;
+  return clamp(offset, -maxOffset, maxOffset);
+}
+
+/** Pinch, drag and double tap for a view that fills the window. */
+export function useZoomGesture(): ZoomGesture {
+  const { width, height } = useWindowDimensions();
+  const scale = useSharedValue(1);
+  const offsetX = useSharedValue(0);
+  const offsetY = useSharedValue(0);
+
+  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
+    'worklet';
+    scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
+  });
+  const pan = Gesture.Pan().onChange(({ changeX, changeY }) => {
+    'worklet';
+    offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()));
+    offsetY.set(clampOffset(offsetY.get() + changeY, height, scale.get()));
+  });
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .onEnd(() => {
+      'worklet';
+      scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
+    });
+
+  const zoomStyle = useAnimatedStyle<ViewStyle>(() => ({
+    transform: [
+      { translateX: clampOffset(offsetX.get(), width, scale.get()) },
+      { translateY: clampOffset(offsetY.get(), height, scale.get()) },
+      { scale: scale.get() },
+    ],
+  }));
+  return { gesture: Gesture.Simultaneous(pinch, pan, doubleTap), zoomStyle };
+}

@@ -1,0 +1,3 @@
+export function NoticeDetailScreen(): null {
+  return null;
+}

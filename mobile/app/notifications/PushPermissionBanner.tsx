@@ -1,0 +1,3 @@
+export function PushPermissionBanner(): null {
+  return null;
+}

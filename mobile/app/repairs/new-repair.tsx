@@ -1,0 +1,3 @@
+export function NewRepairScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RepairDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RepairsScreen(): null {
+  return null;
+}

@@ -1,0 +1,144 @@
+import { allowBlank, parsePositiveAmount } from '@hongdee/contract/input';
+import { MAX_PENDING_SLIP_COUNT } from '@hongdee/contract/limits';
+import { formatAmount, formatBaht } from '@hongdee/contract/money';
+import type { Bill } from '@hongdee/contract/schemas/bill';
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { formatBillTitle } from '@/app/bills/bill-text';
+import { useBills } from '@/app/bills/useBills';
+import { Banner } from '@/app/components/Banner';
+import { Button } from '@/app/components/Button';
+import { ButtonRow } from '@/app/components/ButtonRow';
+import { Card } from '@/app/components/Card';
+import { DiscardGuard } from '@/app/components/DiscardGuard';
+import { ListRow } from '@/app/components/ListRow';
+import { ScrollBody } from '@/app/components/ScrollBody';
+import { TextField } from '@/app/components/TextField';
+import { showSuccessToast } from '@/app/components/toast';
+import { PhotoPreview } from '@/app/media/PhotoPreview';
+import { PhotoSourceBox } from '@/app/media/PhotoSourceBox';
+import { usePhotoPicker } from '@/app/media/usePhotoPicker';
+import { useTenantNavigation } from '@/app/navigation/routes';
+import { useUserRuntime } from '@/app/runtime/runtime-context';
+import { useQueuedSlips } from '@/app/uploads/useQueuedItems';
+import { scaleSize } from '@/constants/layout';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useLocale } from '@/hooks/useLocale';
+import { useParsedForm } from '@/hooks/useParsedForm';
+
+import { isExpectedAmount } from './slip-amount';
+import { TransferTimeField } from './TransferTimeField';
+
+export function SlipForm({ bill }: { bill: Bill }): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const isOnline = useIsOnline();
+  const navigation = useTenantNavigation();
+  const { uploadQueue } = useUserRuntime();
+  const { data: allBills = [] } = useBills();
+  const [photoUri, setPhotoUri] = useState<string>();
+  const [transferredAt, setTransferredAt] = useState<Date | null>(null);
+  const [isQueued, setIsQueued] = useState(false);
+  const picker = usePhotoPicker({ formId: bill.id, maxCount: 1, onPick: ([uri]) => setPhotoUri(uri) });
+  const { control, handleSubmit } = useParsedForm(
+    { amount: allowBlank(parsePositiveAmount) },
+    { amount: '' },
+  );
+
+  const amountInput = useWatch({ control, name: 'amount' });
+  const typedAmount = parsePositiveAmount(amountInput).value;
+  const amountDue = formatBaht(bill.amountDue);
+  const pendingSlipCount =
+    useQueuedSlips(bill).length + bill.slips.filter((slip) => slip.state === 'submitted').length;
+  const isAtSlipLimit = pendingSlipCount >= MAX_PENDING_SLIP_COUNT && !isQueued;
+
+  const queueSlip = handleSubmit(async ({ amount }) => {
+    if (!photoUri) return;
+    await uploadQueue.addItem(
+      {
+        kind: 'slip',
+        billId: bill.id,
+        period: bill.period,
+        amount,
+        transferredAt: transferredAt?.toISOString() ?? null,
+      },
+      [photoUri],
+    );
+    showSuccessToast(isOnline ? t('slips.sending') : t('slips.queuedOffline'));
+    setIsQueued(true);
+  });
+
+  function openBill(): void {
+    navigation.popToTop();
+    navigation.navigate('BillDetail', { billId: bill.id });
+  }
+
+  return (
+    <ScrollBody
+      footer={
+        <Button
+          icon="send"
+          label={t('slips.send')}
+          isDisabled={!photoUri || isAtSlipLimit || isQueued}
+          onPress={queueSlip}
+        />
+      }
+    >
+      <DiscardGuard
+        hasChanges={photoUri !== undefined || amountInput !== ''}
+        isSaved={isQueued}
+        onSaved={openBill}
+      />
+      <Card>
+        <ListRow
+          icon="file-text"
+          title={formatBillTitle(bill, t, locale)}
+          details={[`${t('bills.amountDue')} ${amountDue}`]}
+        />
+      </Card>
+      {isAtSlipLimit && (
+        <Banner tone="warning" icon="alert-circle" message={t('errors.SLIP_LIMIT_EXCEEDED')} />
+      )}
+      {photoUri ? (
+        <>
+          <PhotoPreview uri={photoUri} label={t('slips.photo')} contentFit="contain" style={styles.preview} />
+          <ButtonRow>
+            <Button
+              variant="link"
+              icon="image"
+              label={t('slips.chooseAnother')}
+              onPress={picker.openGallery}
+            />
+            <Button variant="link" icon="camera" label={t('slips.takeAnother')} onPress={picker.openCamera} />
+          </ButtonRow>
+        </>
+      ) : (
+        <PhotoSourceBox title={t('slips.addPhotoTitle')} hint={t('slips.addPhotoHint')} picker={picker} />
+      )}
+      <TextField
+        control={control}
+        name="amount"
+        label={t('slips.amountLabel')}
+        placeholder={formatAmount(bill.amountDue)}
+        inputMode="decimal"
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      {typedAmount !== undefined && !isExpectedAmount(typedAmount, bill, allBills) && (
+        <Banner
+          tone="warning"
+          icon="alert-triangle"
+          message={t('slips.amountMismatch', { amount: formatBaht(typedAmount), amountDue })}
+        />
+      )}
+      <TransferTimeField value={transferredAt} onChange={setTransferredAt} />
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { height: scaleSize(260) },
+});

@@ -1,0 +1,3 @@
+export function AwaitingApprovalScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LinkRoomScreen(): null {
+  return null;
+}

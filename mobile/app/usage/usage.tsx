@@ -1,0 +1,3 @@
+export function UsageScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type * as en from '../en/lease';
+
+export const lease: typeof en.lease = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/profile';
+
+export const profile: typeof en.profile = {};

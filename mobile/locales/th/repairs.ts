@@ -1,0 +1,3 @@
+import type * as en from '../en/repairs';
+
+export const repairs: typeof en.repairs = {};
