@@ -5,11 +5,12 @@ import sharp, { type Metadata } from 'sharp';
 import type { ImageExtension } from './file-format';
 import { ApiError } from '../http/api-error';
 
-/** An A4 page at 300 dpi. */
-const MAX_LEASE_SIDE_PIXELS = 3508;
+/** An A4 page at 200 dpi. */
+const MAX_LEASE_SIDE_PIXELS = 2340;
 /** A progressive JPEG or interlaced PNG is decoded whole in memory; any other image is streamed. */
 const MAX_PROGRESSIVE_IMAGE_PIXELS = MAX_MANAGEMENT_IMAGE_PIXELS / 4;
-const JPEG_QUALITY = 85;
+/** `optimiseCoding` saves 4% of the bytes, but doubles the time and buffers the whole image. */
+const JPEG_OPTIONS = { quality: 85, optimiseCoding: false };
 
 // No image is decoded twice, so the cache would only hold memory. The upload queues set the parallelism.
 sharp.cache(false);
@@ -48,7 +49,6 @@ export async function normalizeImage(
 
   const maxSide = purpose === 'lease' ? MAX_LEASE_SIDE_PIXELS : MAX_IMAGE_SIDE_PIXELS;
   const resizedImage = image.resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true });
-  const encodedImage =
-    extension === 'jpg' ? resizedImage.jpeg({ quality: JPEG_QUALITY }) : resizedImage.png();
+  const encodedImage = extension === 'jpg' ? resizedImage.jpeg(JPEG_OPTIONS) : resizedImage.png();
   return encodedImage.toBuffer().catch(throwDecodingError);
 }

@@ -1,5 +1,5 @@
-import { SAMPLE_IMAGE } from '@hongdee/dev/fixtures/sample-image';
 import type { ApiClient } from '@hongdee/dev/clients/api-client';
+import { SAMPLE_IMAGE } from '@hongdee/dev/fixtures/sample-image';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
@@ -117,7 +117,7 @@ describe('POST /management/media', () => {
   it.each([
     { purpose: 'package', width: 1200, height: 1600 },
     { purpose: 'meter', width: 1200, height: 1600 },
-    { purpose: 'lease', width: 2631, height: 3508 },
+    { purpose: 'lease', width: 1755, height: 2340 },
   ])('downscales a $purpose image to $width × $height', async ({ purpose, width, height }) => {
     const { managementClient } = await createLandlord();
 

@@ -9,6 +9,8 @@ const workerPool = new Piscina<Uint8Array, string[]>({
   maxThreads: 1,
   idleTimeout: Infinity,
   execArgv: [],
+  // Frequent garbage collection frees the thread's copy of each image early.
+  resourceLimits: { maxYoungGenerationSizeMb: 1 },
 });
 
 /** Returns the payload of each QR code in a JPEG or PNG `image`. Decodes in a worker thread. */

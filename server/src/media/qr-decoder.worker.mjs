@@ -12,6 +12,6 @@ prepareZXingModule({ overrides: { wasmBinary } });
  * @returns {Promise<string[]>}
  */
 export default async function readQrPayloads(image) {
-  const barcodes = await readBarcodes(image, { formats: ['QRCode'] });
+  const barcodes = await readBarcodes(image, { formats: ['QRCode'], tryInvert: false });
   return barcodes.map((barcode) => barcode.text);
 }

@@ -5,6 +5,7 @@ import type { ServerContext } from '../context';
 import { renderPaymentQr } from './payment-qr-image';
 import { ApiError } from '../http/api-error';
 import { getProperty } from '../properties/property.repository';
+import { findUser, requireUser } from '../users/user.repository';
 
 /** Returns the PNG, provided that `expectedAmount`, which the app shows beside it, is still the amount due. */
 export async function createPaymentQr(
@@ -28,11 +29,7 @@ export async function createPaymentQr(
     );
   }
 
-  const { locale } = await database
-    .selectFrom('users')
-    .select('locale')
-    .where('id', '=', session.userId)
-    .executeTakeFirstOrThrow();
+  const { locale } = requireUser(await findUser(database, session.userId));
   return renderPaymentQr({
     promptPay,
     amount: bill.amountDue,

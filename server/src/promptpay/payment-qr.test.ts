@@ -1,6 +1,6 @@
+import type { PromptPay } from '@hongdee/contract/schemas/promptpay';
 import type { TenantClient } from '@hongdee/dev/clients/tenant-client';
 import { TEST_BILL } from '@hongdee/dev/fixtures/test-data';
-import type { PromptPay } from '@hongdee/contract/schemas/promptpay';
 import { parse } from 'promptparse';
 import { describe, expect, it } from 'vitest';
 

@@ -6,7 +6,7 @@ import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { BucketAlreadyOwnedByYou, CreateBucketCommand } from '@aws-sdk/client-s3';
+import { BucketAlreadyExists, CreateBucketCommand } from '@aws-sdk/client-s3';
 import pRetry from 'p-retry';
 
 import { createS3Client, createS3Storage, type S3StorageOptions } from '../media/s3-storage';
@@ -37,16 +37,18 @@ async function writeIdentityConfig(directory: string, { accessKeyId, secretAcces
   return configPath;
 }
 
-/** The S3 port answers before a volume is writable, so only a write proves that the server is ready. */
+/** A new server accepts one write and then stalls for about 13 s, so only a second write proves it ready. */
 async function createWritableBucket(s3Options: S3StorageOptions) {
   try {
     await createS3Client(s3Options).send(new CreateBucketCommand({ Bucket: s3Options.bucket }));
   } catch (error) {
-    if (!(error instanceof BucketAlreadyOwnedByYou)) throw error;
+    if (!(error instanceof BucketAlreadyExists)) throw error;
   }
   const storage = createS3Storage(s3Options);
-  await storage.writeFile('readiness-probe', Buffer.from('ready'), 'text/plain');
-  await storage.deleteFile('readiness-probe');
+  for (const key of ['first-probe', 'second-probe']) {
+    await storage.writeFile(key, Buffer.from(key), 'text/plain');
+    await storage.deleteFile(key);
+  }
 }
 
 /** Starts `weed` from PATH on loopback, with an empty bucket. */
@@ -67,6 +69,7 @@ export async function startSeaweedFs() {
     'ip.bind': HOST,
     'master.peers': 'none',
     'master.telemetry': false,
+    'volume.max': 32,
     'filer.localSocket': path.join(dataDirectory, 'filer.sock'),
     s3: true,
     's3.config': await writeIdentityConfig(dataDirectory, s3Options),
@@ -76,8 +79,6 @@ export async function startSeaweedFs() {
   const flagArguments = Object.entries(flags).map(([name, value]) => `-${name}=${value}`);
   const weedProcess = spawn('weed', ['-logtostderr=true', 'server', ...flagArguments], {
     cwd: dataDirectory,
-    // By default a new bucket gets seven volumes, and writes stall for 12 s while they are created.
-    env: { ...process.env, WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' },
     stdio: 'ignore',
   });
   const processClosed = new Promise((resolve) => weedProcess.once('close', resolve));
