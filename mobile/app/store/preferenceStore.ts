@@ -10,6 +10,8 @@ export interface PendingRegistration {
   email: string;
   displayName: string;
   phone: string | null;
+  /** ISO 8601. The resend countdown starts from it. */
+  codeSentAt: string;
 }
 
 /** What the phone remembers, whoever is signed in. */

@@ -1,3 +1,41 @@
 import type * as en from '../en/tenancy';
 
-export const tenancy: typeof en.tenancy = {};
+export const tenancy: typeof en.tenancy = {
+  linkTitle: 'เชื่อมต่อห้องพัก',
+  codeTitle: 'ค้นหาหอพักของคุณ',
+  codeMessage: 'กรอกรหัส {{length}} ตัวที่ได้รับจากหอพัก',
+  code: 'รหัสหอพัก',
+  findProperty: 'ดูรายการห้อง',
+  ended: 'การเช่าห้อง {{number}} ที่ {{property}} สิ้นสุดแล้ว',
+  changeCode: 'เปลี่ยนรหัส',
+  floor: 'ชั้น {{floor}}',
+  allRooms: 'ห้องพัก',
+  otherRooms: 'ห้องอื่น ๆ',
+  noRoomsTitle: 'ยังไม่มีห้องให้เลือก',
+  noRoomsMessage: 'แจ้งหอพักให้เพิ่มห้องของคุณ แล้วดึงหน้าจอลงเพื่อโหลดใหม่',
+  chooseRoom: 'เลือกห้องของคุณ',
+  requestRoom: 'ส่งคำขอห้อง {{number}}',
+  requestSent: 'ส่งคำขอแล้ว',
+  requestTitle: 'คำขอเข้าพัก',
+  requestedAt: 'ส่งคำขอเมื่อ',
+  pending: {
+    title: 'รอหอพักอนุมัติ',
+    message: 'เริ่มใช้งานได้ทันทีที่หอพักอนุมัติ ดึงหน้าจอลงเพื่อดูสถานะล่าสุด',
+    status: 'รออนุมัติ',
+  },
+  rejected: {
+    title: 'คำขอไม่ได้รับอนุมัติ',
+    message: 'ลองเลือกห้องอื่น หรือสอบถามหอพัก',
+    status: 'ไม่อนุมัติ',
+    reason: 'เหตุผล',
+    roomTaken: 'หอพักอนุมัติห้องนี้ให้ผู้เช่ารายอื่นแล้ว',
+    tryAnotherRoom: 'เลือกห้องอื่น',
+  },
+  cancel: {
+    label: 'ยกเลิกคำขอ',
+    title: 'ยกเลิกคำขอห้อง {{number}} ใช่ไหม',
+    message: 'คุณส่งคำขอห้องนี้หรือห้องอื่นได้อีกภายหลัง',
+    confirm: 'ยืนยันการยกเลิก',
+    success: 'ยกเลิกคำขอแล้ว',
+  },
+};

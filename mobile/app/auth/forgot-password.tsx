@@ -1,0 +1,42 @@
+import { parseEmail } from '@hongdee/contract/input';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/app/components/EmptyState';
+import { Screen } from '@/app/components/Screen';
+import { ScrollBody } from '@/app/components/ScrollBody';
+import { TextField } from '@/app/components/TextField';
+import { useAppRuntime } from '@/app/runtime/runtime-context';
+import { requestResetCode } from '@/app/services/auth.service';
+import { useParsedForm } from '@/hooks/useParsedForm';
+
+import type { AuthScreenProps } from './auth-routes';
+import { EMAIL_FIELD_PROPS } from './field-props';
+import { SubmitButton } from './SubmitButton';
+import { useFormSubmit } from './useFormSubmit';
+
+export function ForgotPasswordScreen({ route, navigation }: AuthScreenProps<'ForgotPassword'>): ReactElement {
+  const { t } = useTranslation();
+  const { publicHttpClient, clock } = useAppRuntime();
+  const form = useParsedForm({ email: parseEmail }, { email: route.params.email });
+  const submission = useFormSubmit(form, async ({ email }) => {
+    await requestResetCode(publicHttpClient, email);
+    navigation.navigate('ResetPassword', { email, codeSentAt: clock.now().toISOString() });
+  });
+
+  return (
+    <Screen title={t('auth.forgot.title')}>
+      <ScrollBody footer={<SubmitButton label={t('auth.forgot.submit')} action={submission} />}>
+        <EmptyState illustration="key" title={t('auth.forgot.heading')} message={t('auth.forgot.message')} />
+        <TextField
+          {...EMAIL_FIELD_PROPS}
+          control={form.control}
+          name="email"
+          label={t('auth.email')}
+          returnKeyType="send"
+          onSubmitEditing={submission.runAction}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
