@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
+/** Draws assets/logo.svg, the source of the app icons. A test keeps the two equal. */
 export function Logo({ size, color }: { size: number; color: string }): ReactElement {
   return (
     <Svg
