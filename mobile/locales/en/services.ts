@@ -1,1 +1,15 @@
-export const services = {};
+export const services = {
+  queuedRepairs: '{{count}} waiting to send',
+  openRepairs_one: '{{count}} open request',
+  openRepairs_other: '{{count}} open requests',
+  noOpenRepairs: 'No open requests',
+  waitingPackages: '{{count}} to collect',
+  noWaitingPackages: 'Nothing to collect',
+  pendingRenewal: 'Renewal offer to answer',
+  pendingMoveOut: 'Move-out notice to answer',
+  pendingDocuments: '{{count}} documents to answer',
+  noPendingDocuments: 'Nothing to answer',
+  contact: 'Contact',
+  callOffice: 'Call the office',
+  officePhone: "The office's number is {{phone}}",
+};

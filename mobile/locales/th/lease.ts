@@ -1,3 +1,52 @@
 import type * as en from '../en/lease';
 
-export const lease: typeof en.lease = {};
+export const lease: typeof en.lease = {
+  title: 'สัญญาเช่า',
+  emptyTitle: 'ยังไม่มีสัญญาเช่า',
+  emptyMessage: 'สัญญาจะแสดงที่นี่เมื่อหอพักเพิ่มเข้าระบบ หากต้องการสำเนากรุณาติดต่อหอพัก',
+  currentContract: 'สัญญาปัจจุบัน',
+  otherDocuments: 'เอกสารอื่น ๆ',
+  kind: {
+    contract: 'สัญญาเช่า',
+    renewal: 'ข้อเสนอต่อสัญญา',
+    move_out: 'หนังสือแจ้งย้ายออก',
+  },
+  status: {
+    active: 'มีผลอยู่',
+    upcoming: 'ยังไม่เริ่ม',
+    ended: 'สิ้นสุดแล้ว',
+    replaced: 'มีฉบับใหม่แทน',
+    pending: 'รอคำตอบ',
+    accepted: 'ตอบรับแล้ว',
+    declined: 'ปฏิเสธแล้ว',
+    expired: 'เลยกำหนดตอบ',
+  },
+  terms: {
+    monthlyRent: 'ค่าเช่าต่อเดือน',
+    deposit: 'เงินประกัน',
+    startDate: 'วันเริ่มต้น',
+    endDate: 'วันสิ้นสุด',
+  },
+  moveOutDate: 'วันย้ายออก',
+  carriedOver: '{{label}} (ตามสัญญาเดิม)',
+  notStated: 'ไม่ได้ระบุ',
+  currentTerms: 'ปัจจุบัน',
+  offeredTerms: 'ข้อเสนอใหม่',
+  openDocument: 'เปิดเอกสาร',
+  respondToday: 'ตอบได้ถึงวันนี้เป็นวันสุดท้าย',
+  respondInDays_one: 'ตอบภายใน {{date}} · อีก {{count}} วัน',
+  respondInDays_other: 'ตอบภายใน {{date}} · อีก {{count}} วัน',
+  deadlinePassed: 'หมดเขตตอบเมื่อ {{date}} กรุณาติดต่อหอพัก',
+  respondedAt: 'ตอบเมื่อ',
+  accept: 'ตอบรับ',
+  acceptTitle: {
+    renewal: 'ต่อสัญญาตามข้อเสนอนี้ใช่ไหม',
+    move_out: 'ตอบรับหนังสือแจ้งย้ายออกใช่ไหม',
+  },
+  acceptConfirm: 'ยืนยันการตอบรับ',
+  decline: 'ปฏิเสธ',
+  declineTitle: 'ไม่ต่อสัญญาตามข้อเสนอนี้ใช่ไหม',
+  declineConfirm: 'ยืนยันการปฏิเสธ',
+  responseMessage: 'หอพักจะได้รับคำตอบทันที และเปลี่ยนคำตอบในแอปไม่ได้',
+  responseSent: 'ส่งคำตอบให้หอพักแล้ว',
+};

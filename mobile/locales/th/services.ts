@@ -1,3 +1,17 @@
 import type * as en from '../en/services';
 
-export const services: typeof en.services = {};
+export const services: typeof en.services = {
+  queuedRepairs: 'รอส่ง {{count}} รายการ',
+  openRepairs_one: 'รอซ่อมเสร็จ {{count}} รายการ',
+  openRepairs_other: 'รอซ่อมเสร็จ {{count}} รายการ',
+  noOpenRepairs: 'ไม่มีงานซ่อมค้าง',
+  waitingPackages: 'รอรับ {{count}} ชิ้น',
+  noWaitingPackages: 'ไม่มีพัสดุรอรับ',
+  pendingRenewal: 'มีข้อเสนอต่อสัญญา',
+  pendingMoveOut: 'มีหนังสือแจ้งย้ายออก',
+  pendingDocuments: 'รอตอบ {{count}} ฉบับ',
+  noPendingDocuments: 'ไม่มีเอกสารรอตอบ',
+  contact: 'ติดต่อหอพัก',
+  callOffice: 'โทรหาสำนักงาน',
+  officePhone: 'เบอร์โทรหอพัก {{phone}}',
+};
