@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { navigationRef } from '@/app/runtime/navigation-ref';
 import { useAppRuntime, UserRuntimeContext } from '@/app/runtime/runtime-context';
 import { colors } from '@/constants/colors';
 
@@ -25,7 +26,7 @@ export function RootNavigator(): ReactElement {
   const userRuntime = useStore(useAppRuntime().sessionStore, (state) => state.userRuntime);
   return (
     // The key discards one user's navigation history before the next user's.
-    <NavigationContainer key={userRuntime?.userId} theme={THEME}>
+    <NavigationContainer key={userRuntime?.userId} ref={navigationRef} theme={THEME}>
       {userRuntime ? (
         <UserRuntimeContext value={userRuntime}>
           <QueryClientProvider client={userRuntime.queryClient}>
