@@ -1,4 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
+import { onlineManager } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -13,6 +14,7 @@ import { fontAssets } from '@/constants/fonts';
 import { CrashScreen } from './components/CrashScreen';
 import { ToastHost } from './components/ToastHost';
 import { RootNavigator } from './navigation/RootNavigator';
+import { deleteStoredQueryCaches } from './queries/query-cache';
 import { type AppDependencies, type AppRuntime, createAppRuntime } from './runtime/app-runtime';
 import { AppRuntimeContext } from './runtime/runtime-context';
 
@@ -22,22 +24,27 @@ interface AppProps {
   dependencies: AppDependencies;
 }
 
+async function startRuntime(dependencies: AppDependencies, hasCrashed: boolean): Promise<AppRuntime> {
+  // Cached data that crashes a screen would do so at every launch, before a refetch could replace it.
+  if (hasCrashed && onlineManager.isOnline()) await deleteStoredQueryCaches(dependencies.device.storage);
+  return createAppRuntime(dependencies);
+}
+
 /** Renders nothing, under the splash screen, until the fonts and the stored data are loaded. */
-function AppLoader({ dependencies }: AppProps): ReactElement | null {
+function AppLoader({ dependencies, hasCrashed }: AppProps & { hasCrashed: boolean }): ReactElement | null {
   const { showBoundary } = useErrorBoundary();
   const [appRuntime, setAppRuntime] = useState<AppRuntime | null>(null);
 
   useEffect(() => {
-    const startup = Promise.all([
-      createAppRuntime(dependencies),
-      loadFonts({ ...fontAssets, ...Feather.font }),
-    ]).then(([runtime]) => {
+    const startup = startRuntime(dependencies, hasCrashed);
+    Promise.all([startup, loadFonts({ ...fontAssets, ...Feather.font })]).then(([runtime]) => {
       setAppRuntime(runtime);
       hideSplashScreen();
-      return runtime;
     }, showBoundary);
-    return () => void startup.then((runtime) => runtime?.stopRuntime());
-  }, [dependencies, showBoundary]);
+
+    // Also when only the fonts failed: two runtimes would overwrite each other's upload queue.
+    return () => void startup.catch(() => null).then((runtime) => runtime?.stopRuntime());
+  }, [dependencies, hasCrashed, showBoundary]);
 
   if (!appRuntime) return null;
   return (
@@ -48,8 +55,11 @@ function AppLoader({ dependencies }: AppProps): ReactElement | null {
 }
 
 export function App({ dependencies }: AppProps): ReactElement {
+  const [hasCrashed, setHasCrashed] = useState(false);
+
   function handleCrash(error: unknown): void {
     dependencies.device.crashReporter.recordError(error);
+    setHasCrashed(true);
     hideSplashScreen();
   }
 
@@ -59,7 +69,7 @@ export function App({ dependencies }: AppProps): ReactElement {
         <KeyboardProvider>
           <StatusBar style="dark" />
           <ErrorBoundary FallbackComponent={CrashScreen} onError={handleCrash}>
-            <AppLoader dependencies={dependencies} />
+            <AppLoader dependencies={dependencies} hasCrashed={hasCrashed} />
           </ErrorBoundary>
           <ToastHost />
         </KeyboardProvider>

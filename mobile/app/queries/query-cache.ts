@@ -2,7 +2,10 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { type InfiniteData, type Query, QueryCache, QueryClient } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
 
+import type { CrashReporter } from '@/app/device/crash-reporter';
 import type { DeviceServices } from '@/app/device/device-services';
+import type { AppStorage } from '@/app/device/key-value-storage';
+import { reportUnexpectedError } from '@/app/runtime/error-reporting';
 import { getErrorStatus } from '@/app/services/app-error';
 import { getUserPath } from '@/app/session/user-data';
 
@@ -10,6 +13,7 @@ import { queryKeys } from './query-keys';
 
 /** A cache of another version is discarded. Raise it when screens cannot read the previous shapes. */
 const CACHE_FORMAT_VERSION = '1';
+const STORAGE_NAME = 'query-cache';
 const STALE_TIME_MS = 30_000;
 
 interface RestoredQueryCache {
@@ -18,7 +22,7 @@ interface RestoredQueryCache {
   deleteQueryCache: () => Promise<void>;
 }
 
-function createQueryClient(): QueryClient {
+function createQueryClient(crashReporter: CrashReporter): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
       queries: {
@@ -33,6 +37,7 @@ function createQueryClient(): QueryClient {
     },
     queryCache: new QueryCache({
       onError: (error) => {
+        reportUnexpectedError(crashReporter, error);
         const hasTenancyEnded = getErrorStatus(error) === 403;
         if (hasTenancyEnded) void queryClient.invalidateQueries({ queryKey: queryKeys.user });
       },
@@ -58,19 +63,22 @@ export async function restoreQueryCache(
   { storage, crashReporter }: DeviceServices,
   userId: string,
 ): Promise<RestoredQueryCache> {
-  const queryClient = createQueryClient();
+  const queryClient = createQueryClient(crashReporter);
   const persister = createAsyncStoragePersister({
     storage,
-    key: getUserPath(userId, 'query-cache'),
+    key: getUserPath(userId, STORAGE_NAME),
     throttleTime: 100,
   });
   const options = { queryClient, persister, buster: CACHE_FORMAT_VERSION };
 
-  // An unreadable cache is discarded, and the app starts without it.
-  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch((error: unknown) =>
-    crashReporter.recordError(error),
+  // An unreadable cache is discarded. The original error can quote the user's data.
+  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() =>
+    crashReporter.recordError(new Error('The stored query cache is unreadable.')),
   );
-  await queryClient.invalidateQueries();
+  // Each query is refetched when a screen needs it, and does not show a failure of the previous launch.
+  for (const query of queryClient.getQueryCache().getAll()) {
+    query.setState({ status: 'success', error: null, isInvalidated: true });
+  }
 
   return {
     queryClient,
@@ -80,4 +88,9 @@ export async function restoreQueryCache(
     }),
     deleteQueryCache: async () => persister.removeClient(),
   };
+}
+
+export async function deleteStoredQueryCaches(storage: AppStorage): Promise<void> {
+  const cacheKeys = (await storage.getAllKeys()).filter((key) => key.endsWith(STORAGE_NAME));
+  await Promise.all(cacheKeys.map((key) => storage.removeItem(key)));
 }

@@ -29,12 +29,12 @@ export interface AppRuntime extends Pick<AppDependencies, 'device' | 'clock'> {
 /** Reads the phone's storage and waits for no request. */
 export async function createAppRuntime(dependencies: AppDependencies): Promise<AppRuntime> {
   const { device, clock } = dependencies;
+  const abortController = new AbortController();
   const publicHttpClient = createHttpClient(dependencies);
+  publicHttpClient.defaults.signal = abortController.signal;
   const sessionStore = createSessionStore(dependencies, publicHttpClient);
-  const [preferenceStore] = await Promise.all([
-    loadPreferenceStore(device.storage),
-    sessionStore.getState().restoreSession(),
-  ]);
+  const preferenceStore = await loadPreferenceStore(device.storage);
+  await sessionStore.getState().restoreSession();
 
   function retryLogouts(): void {
     runInBackground(device.crashReporter, sendPendingLogouts(device.tokenStorage, publicHttpClient));
@@ -50,6 +50,7 @@ export async function createAppRuntime(dependencies: AppDependencies): Promise<A
 
   async function stopRuntime(): Promise<void> {
     for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+    abortController.abort();
     await sessionStore.getState().userRuntime?.stopRuntime();
   }
 

@@ -7,6 +7,7 @@ import { UploadQueue } from '@/app/uploads/upload-queue';
 import { loadUploadStore } from '@/app/uploads/upload-store';
 
 import type { AppDependencies } from './app-runtime';
+import { runInBackground } from './error-reporting';
 import { subscribeToResume } from './resume-events';
 
 /** The objects of one sign-in. The next user gets new ones, so nothing can pass from one user to another. */
@@ -16,7 +17,7 @@ export interface UserRuntime {
   httpClient: HttpClient;
   queryClient: QueryClient;
   uploadQueue: UploadQueue;
-  /** Ends uploads and writes to storage. */
+  /** Cancels all requests and ends the writes to storage, so a late response cannot leave data behind. */
   stopRuntime: () => Promise<void>;
   deleteQueryCache: () => Promise<void>;
 }
@@ -30,6 +31,8 @@ export async function createUserRuntime(
   const httpClient = createAuthorizedHttpClient(dependencies, (rejectedToken) =>
     session.getAccessToken(rejectedToken),
   );
+  const abortController = new AbortController();
+  httpClient.defaults.signal = abortController.signal;
   const [{ queryClient, stopPersisting, deleteQueryCache }, uploadStore] = await Promise.all([
     restoreQueryCache(device, userId),
     loadUploadStore(device.storage, userId),
@@ -37,11 +40,13 @@ export async function createUserRuntime(
 
   const uploadQueue = new UploadQueue({ userId, device, clock, httpClient, queryClient, uploadStore });
   const unsubscribeFromResume = subscribeToResume(() => void uploadQueue.sendItems());
+  runInBackground(device.crashReporter, uploadQueue.deleteOrphanedPhotos());
   void uploadQueue.sendItems();
 
   async function stopRuntime(): Promise<void> {
     unsubscribeFromResume();
     stopPersisting();
+    abortController.abort();
     await uploadQueue.stopSending();
   }
 

@@ -1,6 +1,6 @@
 import { ERROR_STATUS_CODES } from '@hongdee/contract/errors';
 import type { ErrorResponse } from '@hongdee/contract/schemas/common';
-import axios, { type AxiosAdapter, AxiosError, type AxiosInstance, isAxiosError } from 'axios';
+import axios, { type AxiosAdapter, AxiosError, type AxiosInstance, isAxiosError, isCancel } from 'axios';
 
 import { AppError } from './app-error';
 
@@ -31,6 +31,8 @@ function parseErrorBody(data: unknown): ErrorResponse | undefined {
 }
 
 function throwAppError(error: unknown): never {
+  // A request of a screen is cancelled only by the end of its session.
+  if (isCancel(error)) throw new AppError('UNAUTHORIZED', 'The request was cancelled.');
   if (!isAxiosError(error)) throw error;
 
   const body = parseErrorBody(error.response?.data);

@@ -5,12 +5,14 @@ import type { HttpClient } from '@/app/services/http-client';
 
 const STORAGE_KEY = 'pending-logouts';
 
+/** An unreadable list counts as empty, so that it cannot prevent a sign-out. */
 async function readPendingLogouts(tokenStorage: KeyValueStorage): Promise<string[]> {
-  return (await readJson<string[]>(tokenStorage, STORAGE_KEY)) ?? [];
+  return (await readJson<string[]>(tokenStorage, STORAGE_KEY).catch(() => null)) ?? [];
 }
 
 export async function addPendingLogout(tokenStorage: KeyValueStorage, refreshToken: string): Promise<void> {
-  await writeJson(tokenStorage, STORAGE_KEY, [...(await readPendingLogouts(tokenStorage)), refreshToken]);
+  const tokens = await readPendingLogouts(tokenStorage);
+  if (!tokens.includes(refreshToken)) await writeJson(tokenStorage, STORAGE_KEY, [...tokens, refreshToken]);
 }
 
 /** Rejects at the first failure, and keeps the remaining tokens for the next call. */

@@ -2,7 +2,7 @@ import type { Clock } from '@hongdee/contract/dates';
 import type { TokenPair } from '@hongdee/contract/schemas/auth';
 import { jwtDecode } from 'jwt-decode';
 
-import { getErrorStatus } from '@/app/services/app-error';
+import { AppError } from '@/app/services/app-error';
 import { refreshTokens } from '@/app/services/auth.service';
 import type { HttpClient } from '@/app/services/http-client';
 
@@ -16,7 +16,7 @@ export interface StoredSession {
 interface SessionOptions {
   httpClient: HttpClient;
   clock: Clock;
-  /** Stores a rotated refresh token. The session uses the token only after this resolves. */
+  /** Stores a rotated refresh token, or rejects. */
   onRotate: (session: Session, refreshToken: string) => Promise<void>;
   /** The server refused the refresh token. */
   onExpire: (session: Session) => Promise<void>;
@@ -60,15 +60,25 @@ export class Session {
   }
 
   private async refreshAccessToken(): Promise<string> {
+    const { accessToken, refreshToken } = await this.requestTokens();
     try {
-      const tokens = await refreshTokens(this.options.httpClient, this.refreshToken);
-      await this.options.onRotate(this, tokens.refreshToken);
-      this.refreshToken = tokens.refreshToken;
-      this.setAccessToken(tokens.accessToken);
-      return tokens.accessToken;
+      await this.options.onRotate(this, refreshToken);
+      this.refreshToken = refreshToken;
+    } catch {
+      // The stored token stays valid until a successor is used, so the session continues with it.
+    }
+    this.setAccessToken(accessToken);
+    return accessToken;
+  }
+
+  private async requestTokens(): Promise<TokenPair> {
+    try {
+      return await refreshTokens(this.options.httpClient, this.refreshToken);
     } catch (error) {
-      if (getErrorStatus(error) === 401) await this.options.onExpire(this);
-      throw error;
+      if (!(error instanceof AppError)) throw error;
+      if (error.status === 401) await this.options.onExpire(this);
+      // Omits `status`, which a caller would read as the server's refusal of its own request.
+      throw new AppError(error.code, `The token refresh failed: ${error.message}`);
     }
   }
 }

@@ -3,7 +3,8 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { readJson, writeJson } from '@/app/device/key-value-storage';
 import type { AppDependencies } from '@/app/runtime/app-runtime';
-import { runInBackground } from '@/app/runtime/error-reporting';
+import { reportUnexpectedError, runInBackground } from '@/app/runtime/error-reporting';
+import { TaskQueue } from '@/app/runtime/task-queue';
 import { createUserRuntime, type UserRuntime } from '@/app/runtime/user-runtime';
 import { throwStorageError } from '@/app/services/app-error';
 import type { HttpClient } from '@/app/services/http-client';
@@ -12,6 +13,11 @@ import { readUserId, Session, type StoredSession } from '@/app/session/session';
 import { deleteDownloadedFiles, deleteUserData } from '@/app/session/user-data';
 
 export const SESSION_STORAGE_KEY = 'session';
+
+interface SessionRecord extends StoredSession {
+  /** Set from the first step of a sign-out to its last, so that the next launch can finish it. */
+  isSigningOut?: boolean;
+}
 
 export interface SessionState {
   /** Null while nobody is signed in. */
@@ -29,13 +35,38 @@ export function createSessionStore(
   httpClient: HttpClient,
 ): StoreApi<SessionState> {
   const { device, clock } = dependencies;
-  const { tokenStorage, crashReporter } = device;
+  const { tokenStorage, crashReporter, pushService } = device;
+  // Every change of the session runs here, so a refresh cannot store its token in the middle of a sign-out.
+  const sessionTasks = new TaskQueue();
+
+  function reportError(error: unknown): void {
+    reportUnexpectedError(crashReporter, error);
+  }
+
+  /** An unreadable record leads to Sign in, which replaces it. */
+  async function readSession(): Promise<SessionRecord | null> {
+    try {
+      return await readJson<SessionRecord>(tokenStorage, SESSION_STORAGE_KEY);
+    } catch {
+      // The original error can quote the token.
+      reportError(new Error('The stored session is unreadable.'));
+      return null;
+    }
+  }
+
+  function storeSession(record: SessionRecord): Promise<void> {
+    return writeJson(tokenStorage, SESSION_STORAGE_KEY, record).catch(throwStorageError);
+  }
+
+  /** Every step is idempotent. */
+  async function finishSignOut({ userId, refreshToken }: StoredSession): Promise<void> {
+    await addPendingLogout(tokenStorage, refreshToken);
+    await deleteUserData(device, userId);
+    await pushService.clearNotifications();
+    await tokenStorage.removeItem(SESSION_STORAGE_KEY);
+  }
 
   return createStore<SessionState>((set, get) => {
-    function storeSession(storedSession: StoredSession): Promise<void> {
-      return writeJson(tokenStorage, SESSION_STORAGE_KEY, storedSession).catch(throwStorageError);
-    }
-
     async function startSession(storedSession: StoredSession, accessToken?: string): Promise<void> {
       const session = new Session(storedSession, {
         httpClient,
@@ -49,50 +80,66 @@ export function createSessionStore(
     }
 
     async function endSession(userRuntime: UserRuntime, endReason: SessionState['endReason']): Promise<void> {
-      await tokenStorage.removeItem(SESSION_STORAGE_KEY);
       set({ userRuntime: null, endReason });
       crashReporter.setUserId(null);
       await userRuntime.stopRuntime();
-      await userRuntime.deleteQueryCache();
-      runInBackground(crashReporter, device.pushService.clearNotifications());
+      await userRuntime.deleteQueryCache().catch(reportError);
     }
 
     // A refresh can finish after its session has ended, so both handlers check that it is still current.
-    async function handleRotation(session: Session, refreshToken: string): Promise<void> {
-      if (get().userRuntime?.session === session)
+    function handleRotation(session: Session, refreshToken: string): Promise<void> {
+      return sessionTasks.runTask(async () => {
+        if (get().userRuntime?.session !== session) return;
         await storeSession({ userId: session.userId, refreshToken });
+      });
     }
 
-    async function handleExpiry(session: Session): Promise<void> {
+    function handleExpiry(session: Session): Promise<void> {
+      return sessionTasks.runTask(async () => {
+        const { userRuntime } = get();
+        if (userRuntime?.session !== session) return;
+        await endSession(userRuntime, 'expired');
+        await deleteDownloadedFiles(device, session.userId);
+        await pushService.clearNotifications();
+        // Last: after an interruption, the next launch gets the same 401 and repeats these steps.
+        await tokenStorage.removeItem(SESSION_STORAGE_KEY);
+      });
+    }
+
+    async function signIn(tokens: TokenPair): Promise<void> {
+      // The late response to an abandoned attempt must not replace the current user.
+      if (get().userRuntime) return;
+      const previousSession = await readSession();
+      if (previousSession?.isSigningOut) await finishSignOut(previousSession).catch(reportError);
+      // The previous user's pushes keep arriving until the server has their logout.
+      runInBackground(crashReporter, sendPendingLogouts(tokenStorage, httpClient));
+      await pushService.clearNotifications().catch(reportError);
+
+      const storedSession = { userId: readUserId(tokens), refreshToken: tokens.refreshToken };
+      await storeSession(storedSession);
+      await startSession(storedSession, tokens.accessToken);
+    }
+
+    async function signOut(): Promise<void> {
       const { userRuntime } = get();
-      if (userRuntime?.session !== session) return;
-      await endSession(userRuntime, 'expired');
-      await deleteDownloadedFiles(device, session.userId);
+      if (!userRuntime) return;
+      const { userId, refreshToken } = userRuntime.session;
+      await storeSession({ userId, refreshToken, isSigningOut: true });
+      await endSession(userRuntime, 'signedOut');
+      await finishSignOut({ userId, refreshToken }).catch(reportError);
+      runInBackground(crashReporter, sendPendingLogouts(tokenStorage, httpClient));
     }
 
     return {
       userRuntime: null,
       endReason: null,
-
       async restoreSession() {
-        const storedSession = await readJson<StoredSession>(tokenStorage, SESSION_STORAGE_KEY);
-        if (storedSession) await startSession(storedSession);
+        const record = await readSession();
+        if (record?.isSigningOut) await finishSignOut(record).catch(reportError);
+        else if (record) await sessionTasks.runTask(() => startSession(record));
       },
-
-      async signIn(tokens) {
-        const storedSession = { userId: readUserId(tokens), refreshToken: tokens.refreshToken };
-        await storeSession(storedSession);
-        await startSession(storedSession, tokens.accessToken);
-      },
-
-      async signOut() {
-        const { userRuntime } = get();
-        if (!userRuntime) return;
-        await addPendingLogout(tokenStorage, userRuntime.session.refreshToken);
-        await endSession(userRuntime, 'signedOut');
-        runInBackground(crashReporter, sendPendingLogouts(tokenStorage, httpClient));
-        await deleteUserData(device, userRuntime.userId);
-      },
+      signIn: (tokens) => sessionTasks.runTask(() => signIn(tokens)),
+      signOut: () => sessionTasks.runTask(signOut),
     };
   });
 }

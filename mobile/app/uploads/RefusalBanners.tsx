@@ -14,27 +14,43 @@ interface RefusalBannersProps {
   filter?: (payload: UploadPayload) => boolean;
 }
 
-/** Says why the server refused a queued item, until the user dismisses it. */
-export function RefusalBanners({ filter = () => true }: RefusalBannersProps): ReactElement[] {
+/** Says why a queued item was dropped, until the user dismisses it. */
+export function RefusalBanners({ filter = () => true }: RefusalBannersProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const { uploadQueue } = useUserRuntime();
   const refusals = useStore(uploadQueue.store, (state) => state.refusals);
+  const hasLostItems = useStore(uploadQueue.store, (state) => state.hasLostItems);
 
-  return refusals
-    .filter(({ payload }) => filter(payload))
-    .map(({ id, payload, errorCode }) => (
-      <Banner
-        key={id}
-        tone="danger"
-        icon="alert-circle"
-        title={
-          payload.kind === 'slip'
-            ? t('uploads.slipRefused', { period: formatPeriod(payload.period, locale) })
-            : t('uploads.repairRefused', { description: payload.description })
-        }
-        message={t(`errors.${errorCode}`)}
-        action={{ label: t('common.dismiss'), onPress: () => uploadQueue.dismissRefusal(id) }}
-      />
-    ));
+  return (
+    <>
+      {hasLostItems && (
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          message={t('notifications.uploadsLost')}
+          action={{
+            label: t('common.dismiss'),
+            onPress: () => uploadQueue.store.saveChanges(() => ({ hasLostItems: false })),
+          }}
+        />
+      )}
+      {refusals
+        .filter(({ payload }) => filter(payload))
+        .map(({ id, payload, errorCode }) => (
+          <Banner
+            key={id}
+            tone="danger"
+            icon="alert-circle"
+            title={
+              payload.kind === 'slip'
+                ? t('uploads.slipRefused', { period: formatPeriod(payload.period, locale) })
+                : t('uploads.repairRefused', { description: payload.description })
+            }
+            message={t(`errors.${errorCode}`)}
+            action={{ label: t('common.dismiss'), onPress: () => uploadQueue.dismissRefusal(id) }}
+          />
+        ))}
+    </>
+  );
 }

@@ -24,6 +24,11 @@ export interface UploadContext {
   uploadStore: UploadStore;
 }
 
+/** A 2xx response can arrive without its body, and then does not show what the server holds. */
+function assertResponseField(name: string, value: string | undefined): void {
+  if (!value) throw new AppError('SERVICE_UNAVAILABLE', `The response has no ${name}.`);
+}
+
 function updatePhotos(
   uploadStore: UploadStore,
   itemId: string,
@@ -55,9 +60,11 @@ async function uploadPhoto(
       uploadStore.setState({ activeUpload: { itemId: item.id, progress } });
     },
   });
+  assertResponseField('key', mediaKey);
+  // The stored key only saves a second upload, so a full disk must not stop the item here.
   await updatePhotos(uploadStore, item.id, (storedPhoto) =>
     storedPhoto.path === path ? { path, mediaKey } : storedPhoto,
-  );
+  ).catch(() => undefined);
   return mediaKey;
 }
 
@@ -80,6 +87,7 @@ async function submitPayload(
   if (payload.kind === 'repair') {
     const { category, description } = payload;
     const repair = await submitRepair(httpClient, { id, category, description, photoKeys: mediaKeys });
+    assertResponseField('id', repair.id);
     prependCachedItem(queryClient, queryKeys.repairs, repair);
     return;
   }
@@ -88,6 +96,7 @@ async function submitPayload(
   const [imageKey] = mediaKeys;
   if (!imageKey) throw new AppError('PHOTO_UNREADABLE', `The queued slip ${id} has no photo.`);
   const slip = await submitSlip(httpClient, billId, { id, imageKey, amount, transferredAt });
+  assertResponseField('id', slip.id);
   updateCachedItem<Bill>(queryClient, queryKeys.bills, billId, (bill) => addSlip(bill, slip));
 }
 

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { type KeyValueStorage, readJson, writeJson } from '@/app/device/key-value-storage';
+import { TaskQueue } from '@/app/runtime/task-queue';
 import { throwStorageError } from '@/app/services/app-error';
 import { getUserPath } from '@/app/session/user-data';
 
@@ -12,6 +13,8 @@ const QUEUE_FORMAT_VERSION = 1;
 export interface StoredUploads {
   items: UploadItem[];
   refusals: UploadRefusal[];
+  /** The stored queue was corrupt, and the user has not yet dismissed the message about it. */
+  hasLostItems: boolean;
 }
 
 export interface UploadState extends StoredUploads {
@@ -25,30 +28,33 @@ export interface UploadStore extends StoreApi<UploadState> {
   waitForWrites: () => Promise<void>;
 }
 
+async function readUploads(storage: KeyValueStorage, storageKey: string): Promise<Partial<StoredUploads>> {
+  try {
+    return (await readJson<StoredUploads>(storage, storageKey)) ?? {};
+  } catch (error) {
+    if (error instanceof SyntaxError) return { hasLostItems: true };
+    // The next read may succeed, so an empty queue must not overwrite the stored one.
+    throw error;
+  }
+}
+
 export async function loadUploadStore(storage: KeyValueStorage, userId: string): Promise<UploadStore> {
   const storageKey = getUserPath(userId, 'upload-queue');
-  const storedUploads = await readJson<StoredUploads>(storage, storageKey);
-  const store = createStore<UploadState>(() => ({
-    items: storedUploads?.items ?? [],
-    refusals: storedUploads?.refusals ?? [],
-    activeUpload: null,
-  }));
-  let lastWrite = Promise.resolve();
+  const { items = [], refusals = [], hasLostItems = false } = await readUploads(storage, storageKey);
+  const store = createStore<UploadState>(() => ({ items, refusals, hasLostItems, activeUpload: null }));
+  const writes = new TaskQueue();
+
+  async function writeChanges(changes: Partial<StoredUploads>): Promise<void> {
+    const { activeUpload, ...uploads } = { ...store.getState(), ...changes };
+    await writeJson(storage, storageKey, { version: QUEUE_FORMAT_VERSION, ...uploads }).catch(
+      throwStorageError,
+    );
+    store.setState(changes);
+  }
 
   return {
     ...store,
-    saveChanges(getChanges) {
-      const write = lastWrite.then(async () => {
-        const { items, refusals } = { ...store.getState(), ...getChanges(store.getState()) };
-        await writeJson(storage, storageKey, { version: QUEUE_FORMAT_VERSION, items, refusals }).catch(
-          throwStorageError,
-        );
-        store.setState({ items, refusals });
-      });
-      // The caller gets the failure; the next write must still run.
-      lastWrite = write.catch(() => undefined);
-      return write;
-    },
-    waitForWrites: () => lastWrite,
+    saveChanges: (getChanges) => writes.runTask(() => writeChanges(getChanges(store.getState()))),
+    waitForWrites: () => writes.waitForTasks(),
   };
 }
