@@ -26,6 +26,7 @@ export function NotificationSwitchRow({ toggle }: { toggle: NotificationToggle }
     return saveUser({ notifyPrefs: { [toggle]: !savedValue } }).finally(() => setPendingValue(null));
   });
   const title = t(`profile.notifications.toggles.${toggle}.title`);
+  const value = pendingValue ?? savedValue;
   const isDisabled = !isOnline || isRunning;
 
   return (
@@ -40,13 +41,17 @@ export function NotificationSwitchRow({ toggle }: { toggle: NotificationToggle }
       >
         <ListRow title={title} details={[t(`profile.notifications.toggles.${toggle}.description`)]} />
       </Touchable>
+      {/* Switch passes its props straight to the native view, which ignores the aria-* names. */}
       <Switch
-        aria-label={title}
-        value={pendingValue ?? savedValue}
+        accessible
+        accessibilityLabel={title}
+        accessibilityState={{ checked: value, disabled: isDisabled }}
+        value={value}
         disabled={isDisabled}
         onValueChange={toggleValue}
         trackColor={{ true: colors.brand, false: colors.borderStrong }}
         thumbColor={colors.surface}
+        style={styles.switch}
       />
     </View>
   );
@@ -55,4 +60,5 @@ export function NotificationSwitchRow({ toggle }: { toggle: NotificationToggle }
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
+  switch: { alignSelf: 'center' },
 });
