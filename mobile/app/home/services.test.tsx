@@ -4,7 +4,7 @@ import { Linking, RefreshControl } from 'react-native';
 import { buildPage, buildTenancy, buildUser } from '@/testing/builders';
 import { FakeApi } from '@/testing/fake-api';
 import { launchApp, returnToForeground } from '@/testing/launch-app';
-import { fillRepairForm, launchRepairForm } from '@/testing/service-actions';
+import { fillRepairForm, launchRepairForm, openTab } from '@/testing/service-actions';
 import {
   buildContract,
   buildMoveOutNotice,
@@ -20,7 +20,7 @@ const LIST_ROUTES = ['GET /repairs', 'GET /packages', 'GET /lease'];
 
 async function launchServices(api = new FakeApi()) {
   const app = await launchApp({ api });
-  await pressText('Services');
+  await openTab('Services');
   return app;
 }
 
@@ -59,7 +59,7 @@ it('counts the waiting packages, in Thai', async () => {
   const api = new FakeApi({ 'GET /me': buildUser({ locale: 'th' }), 'GET /packages': buildPage(packages) });
   await launchApp({ api, locale: 'th' });
 
-  await pressText('บริการ');
+  await openTab('บริการ');
 
   expect(await screen.findByText('รอรับ 2 ชิ้น')).toBeVisible();
 });

@@ -11,7 +11,7 @@ import { useNow } from '@/hooks/useNow';
 import { formatEventWindow, getEventStatus } from './event-window';
 import { NoticePills } from './NoticePills';
 
-// More than two lines hold. A screen reader ignores the line limit and would read the whole body.
+// Longer than two lines. A screen reader ignores the line limit and would read the whole body.
 const MAX_PREVIEW_LENGTH = 300;
 
 function formatPreview(body: string): string {

@@ -7,6 +7,7 @@ import {
   createRepairApi,
   fillRepairForm,
   launchRepairForm,
+  openTab,
   REPAIR_DESCRIPTION,
 } from '@/testing/service-actions';
 import { pressButton, pressText, typeText } from '@/testing/user-actions';
@@ -64,7 +65,8 @@ describe('description', () => {
     const api = createRepairApi();
     api.setResponse('GET /me', buildUser({ locale: 'th' }));
     await launchApp({ api, locale: 'th' });
-    for (const text of ['บริการ', 'แจ้งซ่อม', 'แจ้งปัญหา', 'เครื่องใช้ไฟฟ้า', 'แอร์ไม่เย็น']) await pressText(text);
+    await openTab('บริการ');
+    for (const text of ['แจ้งซ่อม', 'แจ้งปัญหา', 'เครื่องใช้ไฟฟ้า', 'แอร์ไม่เย็น']) await pressText(text);
 
     await pressButton('ส่งเรื่องแจ้งซ่อม');
 

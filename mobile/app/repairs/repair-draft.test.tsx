@@ -12,16 +12,21 @@ import { pressButton } from '@/testing/user-actions';
 
 const DRAFT_KEY = `${USER_ID}/repair-draft`;
 
+function findLoadedPhoto(photoNumber: number) {
+  return screen.findByRole('button', { name: `Photo ${photoNumber}`, disabled: false });
+}
+
 async function createDraftWithPhoto() {
   const app = await launchRepairForm();
   await fillRepairForm();
   await pressButton('Gallery');
-  await screen.findByText('Photos 1/5');
+  await findLoadedPhoto(1);
   return app;
 }
 
 async function expectFilledForm(photoCount: number) {
-  expect(await screen.findByText(`Photos ${photoCount}/5`)).toBeVisible();
+  await findLoadedPhoto(photoCount);
+  expect(screen.getByText(`Photos ${photoCount}/5`)).toBeVisible();
   expect(screen.getByRole('radio', { name: 'Plumbing' })).toBeChecked();
   expect(screen.getByLabelText('Description')).toHaveDisplayValue(REPAIR_DESCRIPTION);
 }
