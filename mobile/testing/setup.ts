@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -23,3 +24,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
+
+// With the default timer, react-query would update components after the `act` scope has closed.
+notifyManager.setScheduler(queueMicrotask);
