@@ -19,6 +19,7 @@ import { radii, sizes, spacing } from '@/constants/layout';
 import { useLocale } from '@/hooks/useLocale';
 import { useCurrentDate } from '@/hooks/useNow';
 
+import { hasShortPayment } from './bill-rules';
 import { formatBillTitle } from './bill-text';
 import { BillStatusPill } from './BillStatusPill';
 import { hasPendingSlip, useBillStatus } from './useBillStatus';
@@ -31,6 +32,8 @@ function useStatusText(bill: Bill): string {
 
   if (status === 'slip_uploading') return t('bills.slipUploading');
   if (status === 'slip_submitted') return t('bills.slipSubmitted');
+  const isPhoneClockBehind = status === 'overdue' && remainingDayCount >= 0;
+  if (isPhoneClockBehind) return t('bills.dueOn', { date });
   if (remainingDayCount === 0) return t('bills.dueToday');
   return t(remainingDayCount > 0 ? 'bills.dueInDays' : 'bills.overdueByDays', {
     date,
@@ -58,7 +61,7 @@ export function AmountDueCard({ bill }: { bill: Bill }): ReactElement {
           </AppText>
           <Icon name="chevron-right" size={sizes.iconLarge} color={colors.textInverse} />
         </View>
-        {bill.amountDue !== bill.total && (
+        {hasShortPayment(bill) && (
           <AppText variant="small" color={colors.textInverse}>
             {t('bills.remainderOf', { total: formatBaht(bill.total) })}
           </AppText>

@@ -11,6 +11,7 @@ import { ListRow } from '@/app/components/ListRow';
 import { useTenantNavigation } from '@/app/navigation/routes';
 import { useLocale } from '@/hooks/useLocale';
 
+import { getDisplayedAmount, hasShortPayment } from './bill-rules';
 import { BillStatusPill } from './BillStatusPill';
 
 export function BillHistoryRow({ bill }: { bill: Bill }): ReactElement {
@@ -28,12 +29,13 @@ export function BillHistoryRow({ bill }: { bill: Bill }): ReactElement {
         title={formatPeriod(bill.period, locale)}
         details={[
           dateText,
+          hasShortPayment(bill) && t('bills.remainderOf', { total: formatBaht(bill.total) }),
           bill.isFinal && t('bills.finalBill'),
           bill.isReadOnly && t('common.room', { number: bill.roomNumber }),
         ]}
         trailing={
           <>
-            <AppText variant="bodyStrong">{formatBaht(bill.total)}</AppText>
+            <AppText variant="bodyStrong">{formatBaht(getDisplayedAmount(bill))}</AppText>
             <BillStatusPill bill={bill} />
           </>
         }

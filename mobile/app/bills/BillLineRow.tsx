@@ -13,20 +13,29 @@ import { sizes, spacing } from '@/constants/layout';
 
 import { describeLine } from './bill-text';
 
-export const LINE_ICONS: Record<BillLineKind, { icon: IconName; tone: Tone }> = {
+interface LineIcon {
+  icon: IconName;
+  tone: Tone;
+}
+
+export const LINE_ICONS: Record<BillLineKind, LineIcon> = {
   rent: { icon: 'home', tone: 'neutral' },
   water: { icon: 'droplet', tone: 'info' },
   electricity: { icon: 'zap', tone: 'warning' },
   other: { icon: 'plus', tone: 'neutral' },
 };
 
+export function getLineIcon(line: BillLine): LineIcon {
+  const isDiscount = line.amount.startsWith('-');
+  return isDiscount ? { icon: 'tag', tone: 'success' } : LINE_ICONS[line.kind];
+}
+
 export function BillLineRow({ line }: { line: BillLine }): ReactElement {
   const { t } = useTranslation();
-  const isDiscount = line.amount.startsWith('-');
   return (
     <View>
       <ListRow
-        {...(isDiscount ? { icon: 'tag', tone: 'success' } : LINE_ICONS[line.kind])}
+        {...getLineIcon(line)}
         title={line.label}
         details={describeLine(line, t)}
         trailing={<AppText variant="bodyStrong">{formatAmount(line.amount)}</AppText>}

@@ -13,12 +13,12 @@ import { ValueRow } from '@/app/components/ValueRow';
 import { colors } from '@/constants/colors';
 import { useLocale } from '@/hooks/useLocale';
 
+import { getDisplayedAmount, hasShortPayment, isPaidBill } from './bill-rules';
 import { BillStatusPill } from './BillStatusPill';
 
 export function BillSummaryCard({ bill }: { bill: Bill }): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const isPaid = bill.status === 'paid';
   const dateText = bill.paidAt
     ? t('bills.paidOn', { date: formatDate(getBangkokDate(bill.paidAt), locale) })
     : t('bills.dueOn', { date: formatDate(bill.dueDate, locale) });
@@ -28,15 +28,15 @@ export function BillSummaryCard({ bill }: { bill: Bill }): ReactElement {
       <View>
         <SplitRow trailing={<BillStatusPill bill={bill} />}>
           <AppText variant="small" color={colors.textSecondary}>
-            {isPaid ? t('bills.total') : t('bills.amountDue')}
+            {isPaidBill(bill) ? t('bills.total') : t('bills.amountDue')}
           </AppText>
         </SplitRow>
-        <AppText variant="title">{formatBaht(isPaid ? bill.total : bill.amountDue)}</AppText>
+        <AppText variant="title">{formatBaht(getDisplayedAmount(bill))}</AppText>
         <AppText variant="small" color={colors.textSecondary}>
           {dateText}
         </AppText>
       </View>
-      {!isPaid && bill.amountDue !== bill.total && (
+      {hasShortPayment(bill) && (
         <View>
           <ValueRow label={t('bills.total')} value={formatBaht(bill.total)} />
           <ValueRow

@@ -6,24 +6,39 @@ import Big from 'big.js';
 
 /** An open bill is one that the tenant can still pay in the app. */
 export function isOpenBill(bill: Bill): boolean {
-  return bill.status !== 'paid' && !bill.isReadOnly;
+  return !isPaidBill(bill) && !bill.isReadOnly;
 }
 
-/** Oldest due date first. */
-export function listOpenBills(bills: Bill[]): Bill[] {
+export function isPaidBill(bill: Bill): boolean {
+  return bill.status === 'paid';
+}
+
+/** True when the landlord has counted a transfer that did not cover the bill. */
+export function hasShortPayment(bill: Bill): boolean {
+  return !isPaidBill(bill) && bill.amountDue !== bill.total;
+}
+
+/** The total of a paid bill, or what is left to pay of any other. */
+export function getDisplayedAmount(bill: Bill): string {
+  return isPaidBill(bill) ? bill.total : bill.amountDue;
+}
+
+/** Oldest due date first. Includes the read-only bills of an ended tenancy. */
+export function listUnpaidBills(bills: Bill[]): Bill[] {
   return bills
-    .filter(isOpenBill)
+    .filter((bill) => !isPaidBill(bill))
     .sort((first, second) => Date.parse(first.dueDate) - Date.parse(second.dueDate));
 }
 
 /** Returns the slip whose rejection by the landlord left the bill unpaid. */
 export function findLatestRejectedSlip(bill: Bill): Slip | undefined {
   if (bill.status === 'paid' || bill.status === 'slip_submitted') return undefined;
-  return bill.slips.find((slip) => slip.cancelledAt === null);
+  return bill.slips.find((slip) => slip.state === 'rejected' && slip.cancelledAt === null);
 }
 
 /** False for a minimum or flat charge, whose amount the landlord stated. */
-export function isUnitsTimesRate({ units, unitRate, amount }: BillLine): boolean {
+export function isUnitsTimesRate(line: BillLine): line is BillLine & { units: string; unitRate: string } {
+  const { units, unitRate, amount } = line;
   return units !== null && unitRate !== null && calculateMeteredAmount(units, unitRate) === amount;
 }
 

@@ -17,17 +17,17 @@ export function formatUnits(units: string, t: TFunction): string {
 
 /** Explains a line's amount, with no equation that is false. */
 export function describeLine(line: BillLine, t: TFunction): string[] {
-  const { meterPrev, meterCurr, units, unitRate } = line;
+  const { meterPrev, meterCurr, units } = line;
   const details: string[] = [];
   if (meterPrev !== null && meterCurr !== null) {
     details.push(
       t('bills.meterReadings', { previous: formatQuantity(meterPrev), current: formatQuantity(meterCurr) }),
     );
+    if (units === null) details.push(t('bills.statedAmount'));
   }
   if (units === null) return details;
 
-  if (unitRate !== null && isUnitsTimesRate(line))
-    details.push(`${formatUnits(units, t)} × ${formatUnitRate(unitRate)}`);
+  if (isUnitsTimesRate(line)) details.push(`${formatUnits(units, t)} × ${formatUnitRate(line.unitRate)}`);
   else details.push(formatUnits(units, t), t('bills.statedAmount'));
   if (hasStatedUnits(line)) details.push(t('bills.statedUnits'));
   return details;

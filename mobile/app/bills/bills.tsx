@@ -11,7 +11,7 @@ import { RefusalBanners } from '@/app/uploads/RefusalBanners';
 import { UsageSummaryCard } from '@/app/usage/UsageSummaryCard';
 
 import { AmountDueCard } from './AmountDueCard';
-import { isOpenBill, listOpenBills } from './bill-rules';
+import { isPaidBill, listUnpaidBills } from './bill-rules';
 import { BillHistoryRow } from './BillHistoryRow';
 import { useBills } from './useBills';
 
@@ -19,22 +19,25 @@ export function BillsScreen(): ReactElement {
   const { t } = useTranslation();
   const billsQuery = useBills();
   const bills = billsQuery.data ?? [];
-  const openBills = listOpenBills(bills);
   const latestBill = bills.find((bill) => !bill.isReadOnly);
 
   return (
     <PagedList
       query={billsQuery}
-      filterItem={(bill) => !isOpenBill(bill)}
+      filterItem={isPaidBill}
       renderItem={(bill) => <BillHistoryRow bill={bill} />}
       header={
         <>
           <PushPermissionBanner />
           <RefusalBanners />
-          {openBills.map((bill) => (
-            <AmountDueCard key={bill.id} bill={bill} />
-          ))}
-          {latestBill && openBills.length === 0 && (
+          {listUnpaidBills(bills).map((bill) =>
+            bill.isReadOnly ? (
+              <BillHistoryRow key={bill.id} bill={bill} />
+            ) : (
+              <AmountDueCard key={bill.id} bill={bill} />
+            ),
+          )}
+          {latestBill && bills.every(isPaidBill) && (
             <Card>
               <ListRow
                 icon="check-circle"
@@ -45,7 +48,7 @@ export function BillsScreen(): ReactElement {
             </Card>
           )}
           {latestBill && <UsageSummaryCard bill={latestBill} />}
-          {bills.length > openBills.length && <SectionTitle>{t('bills.history')}</SectionTitle>}
+          {bills.some(isPaidBill) && <SectionTitle>{t('bills.history')}</SectionTitle>}
         </>
       }
       emptyState={

@@ -1,10 +1,12 @@
 import type { Bill } from '@hongdee/contract/schemas/bill';
 import type { Page } from '@hongdee/contract/schemas/common';
+import type { Tenancy } from '@hongdee/contract/schemas/tenancy';
 
 import { queryKeys } from '@/app/queries/query-keys';
 import type { ListQueryState, QueryState } from '@/app/queries/query-state';
 import { useListItem } from '@/app/queries/useListItem';
 import { useListQuery } from '@/app/queries/useListQuery';
+import { useUser } from '@/app/queries/useUser';
 import { fetchBills } from '@/app/services/bill.service';
 import type { HttpClient } from '@/app/services/http-client';
 
@@ -19,9 +21,17 @@ async function fetchCheckedBills(httpClient: HttpClient, cursor: string | null):
   return page;
 }
 
-/** Newest first, over all the user's tenancies. */
+/** A bill that was cached before its tenancy ended still has `isReadOnly: false`. */
+function applyTenancyStatus(bill: Bill, tenancy: Tenancy | null): Bill {
+  const isCurrentTenancy = tenancy?.status === 'approved' && tenancy.id === bill.tenancyId;
+  return isCurrentTenancy ? bill : { ...bill, isReadOnly: true };
+}
+
+/** The bills of all the user's tenancies. Newest first, except for the unpaid bills of later pages. */
 export function useBills(): ListQueryState<Bill> {
-  return useListQuery(queryKeys.bills, fetchCheckedBills);
+  const { tenancy } = useUser();
+  const billsQuery = useListQuery(queryKeys.bills, fetchCheckedBills);
+  return { ...billsQuery, data: billsQuery.data?.map((bill) => applyTenancyStatus(bill, tenancy)) };
 }
 
 export function useBill(billId: string): QueryState<Bill | null> {

@@ -15,7 +15,6 @@ import { useAppRuntime } from '@/app/runtime/runtime-context';
 import { getErrorCode } from '@/app/services/app-error';
 import { colors } from '@/constants/colors';
 import { scaleSize, spacing } from '@/constants/layout';
-import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { PaymentSteps } from './PaymentSteps';
 import { usePaymentQr } from './usePaymentQr';
@@ -23,7 +22,6 @@ import { usePaymentQr } from './usePaymentQr';
 /** Shows a QR only while the server's latest answer confirms its amount. */
 export function PromptPayCard({ bill }: { bill: Bill }): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { documentService } = useAppRuntime().device;
   const { data, error, isFetching, refetch } = usePaymentQr(bill);
   const qrUri = isFetching ? undefined : data;
@@ -36,7 +34,6 @@ export function PromptPayCard({ bill }: { bill: Bill }): ReactElement {
     if (result === 'denied') await documentService.shareFile(file);
   }
 
-  if (!isOnline) return <Banner tone="warning" icon="wifi-off" message={t('payments.qrOffline')} />;
   if (error && !isFetching) {
     return (
       <Banner

@@ -3,11 +3,10 @@ import type { Bill } from '@hongdee/contract/schemas/bill';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isOpenBill } from '@/app/bills/bill-rules';
+import { hasShortPayment, isOpenBill } from '@/app/bills/bill-rules';
 import { formatBillTitle } from '@/app/bills/bill-text';
 import { ClosedBillNotice } from '@/app/bills/ClosedBillNotice';
 import { useBill } from '@/app/bills/useBills';
-import { hasPendingSlip, useBillStatus } from '@/app/bills/useBillStatus';
 import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
 import { DividedCard } from '@/app/components/DividedCard';
@@ -19,10 +18,12 @@ import { SectionTitle } from '@/app/components/SectionTitle';
 import { type TenantScreenProps, useTenantNavigation } from '@/app/navigation/routes';
 import type { QueryState } from '@/app/queries/query-state';
 import { subscribeToForeground } from '@/app/runtime/resume-events';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLocale } from '@/hooks/useLocale';
 
 import { BankAccountRow } from './BankAccountRow';
 import { CopyButton } from './CopyButton';
+import { DoublePaymentBanner } from './DoublePaymentBanner';
 import { PaymentSteps } from './PaymentSteps';
 import { PromptPayCard } from './PromptPayCard';
 
@@ -30,7 +31,7 @@ function PaymentMethods({ bill, query }: { bill: Bill; query: QueryState<unknown
   const { t } = useTranslation();
   const locale = useLocale();
   const navigation = useTenantNavigation();
-  const status = useBillStatus(bill);
+  const isOnline = useIsOnline();
   const [hasReturnedToApp, setHasReturnedToApp] = useState(false);
   useEffect(() => subscribeToForeground(() => setHasReturnedToApp(true)), []);
 
@@ -48,10 +49,11 @@ function PaymentMethods({ bill, query }: { bill: Bill; query: QueryState<unknown
         </>
       }
     >
-      {hasPendingSlip(status) && (
-        <Banner tone="warning" icon="alert-triangle" message={t('payments.slipPending')} />
+      <DoublePaymentBanner bill={bill} />
+      {bill.hasPromptPay && isOnline && <PromptPayCard bill={bill} />}
+      {bill.hasPromptPay && !isOnline && (
+        <Banner tone="warning" icon="wifi-off" message={t('payments.qrOffline')} />
       )}
-      {bill.hasPromptPay && <PromptPayCard bill={bill} />}
       <SectionTitle>
         {bill.hasPromptPay ? t('payments.orBankTransfer') : t('payments.bankTransfer')}
       </SectionTitle>
@@ -61,7 +63,10 @@ function PaymentMethods({ bill, query }: { bill: Bill; query: QueryState<unknown
           icon="file-text"
           tone="info"
           title={formatBaht(bill.amountDue)}
-          details={[formatBillTitle(bill, t, locale)]}
+          details={[
+            formatBillTitle(bill, t, locale),
+            hasShortPayment(bill) && t('bills.remainderOf', { total: formatBaht(bill.total) }),
+          ]}
           trailing={<CopyButton text={bill.amountDue} accessibilityLabel={t('payments.copyAmount')} />}
         />
       </DividedCard>
@@ -81,6 +86,10 @@ function PaymentMethods({ bill, query }: { bill: Bill; query: QueryState<unknown
 export function PayScreen({ route }: TenantScreenProps<'Pay'>): ReactElement {
   const { t } = useTranslation();
   const billQuery = useBill(route.params.billId);
+  const { refetch } = billQuery;
+  // However fresh the cache is, the office may have changed the bill or recorded its payment since.
+  useEffect(() => void refetch(), [refetch]);
+
   return (
     <Screen title={t('payments.title')}>
       <QueryContent query={billQuery}>

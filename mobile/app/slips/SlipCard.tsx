@@ -58,7 +58,7 @@ export function SlipCard({ slip, isCancellable }: { slip: Slip; isCancellable?: 
       {slip.receivedAmount !== null && (
         <ValueRow label={t('slips.receivedAmount')} value={formatBaht(slip.receivedAmount)} />
       )}
-      {slip.duplicateBillPeriod !== null && (
+      {slip.duplicateBillPeriod !== null && state !== 'cancelled' && (
         <Banner
           tone="warning"
           icon="copy"

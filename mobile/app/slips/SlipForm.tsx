@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { formatBillTitle } from '@/app/bills/bill-text';
-import { useBills } from '@/app/bills/useBills';
 import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
 import { ButtonRow } from '@/app/components/ButtonRow';
@@ -29,7 +28,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLocale } from '@/hooks/useLocale';
 import { useParsedForm } from '@/hooks/useParsedForm';
 
-import { isExpectedAmount } from './slip-amount';
+import { SlipAmountBanner } from './SlipAmountBanner';
 import { TransferTimeField } from './TransferTimeField';
 
 export function SlipForm({ bill }: { bill: Bill }): ReactElement {
@@ -38,7 +37,6 @@ export function SlipForm({ bill }: { bill: Bill }): ReactElement {
   const isOnline = useIsOnline();
   const navigation = useTenantNavigation();
   const { uploadQueue } = useUserRuntime();
-  const { data: allBills = [] } = useBills();
   const [photoUri, setPhotoUri] = useState<string>();
   const [transferredAt, setTransferredAt] = useState<Date | null>(null);
   const [isQueued, setIsQueued] = useState(false);
@@ -50,7 +48,6 @@ export function SlipForm({ bill }: { bill: Bill }): ReactElement {
 
   const amountInput = useWatch({ control, name: 'amount' });
   const typedAmount = parsePositiveAmount(amountInput).value;
-  const amountDue = formatBaht(bill.amountDue);
   const pendingSlipCount =
     useQueuedSlips(bill).length + bill.slips.filter((slip) => slip.state === 'submitted').length;
   const isAtSlipLimit = pendingSlipCount >= MAX_PENDING_SLIP_COUNT && !isQueued;
@@ -88,7 +85,7 @@ export function SlipForm({ bill }: { bill: Bill }): ReactElement {
       }
     >
       <DiscardGuard
-        hasChanges={photoUri !== undefined || amountInput !== ''}
+        hasChanges={photoUri !== undefined || amountInput !== '' || transferredAt !== null}
         isSaved={isQueued}
         onSaved={openBill}
       />
@@ -96,7 +93,7 @@ export function SlipForm({ bill }: { bill: Bill }): ReactElement {
         <ListRow
           icon="file-text"
           title={formatBillTitle(bill, t, locale)}
-          details={[`${t('bills.amountDue')} ${amountDue}`]}
+          details={[`${t('bills.amountDue')} ${formatBaht(bill.amountDue)}`]}
         />
       </Card>
       {isAtSlipLimit && (
@@ -127,13 +124,7 @@ export function SlipForm({ bill }: { bill: Bill }): ReactElement {
         autoComplete="off"
         returnKeyType="done"
       />
-      {typedAmount !== undefined && !isExpectedAmount(typedAmount, bill, allBills) && (
-        <Banner
-          tone="warning"
-          icon="alert-triangle"
-          message={t('slips.amountMismatch', { amount: formatBaht(typedAmount), amountDue })}
-        />
-      )}
+      {typedAmount !== undefined && <SlipAmountBanner amount={typedAmount} bill={bill} />}
       <TransferTimeField value={transferredAt} onChange={setTransferredAt} />
     </ScrollBody>
   );

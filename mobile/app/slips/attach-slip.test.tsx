@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildBill, buildPage, buildSlip } from '@/testing/builders';
+import { buildBill, buildPage, buildPaidBill, buildSlip } from '@/testing/builders';
 import { FakeApi } from '@/testing/fake-api';
-import { launchApp } from '@/testing/launch-app';
+import { launchApp, returnToForeground } from '@/testing/launch-app';
 import { pressButton, pressText, typeText } from '@/testing/user-actions';
 
 const SUBMIT_ROUTE = 'POST /bills/bill-2027-01/slips';
@@ -76,6 +76,27 @@ it('points out an amount that differs from the amount due', async () => {
   expect(screen.getByText(/You entered ฿4,700.00, but ฿4,770.00 is due/)).toBeVisible();
 });
 
+it('asks for the slip on each bill when the amount is the sum of the unpaid bills', async () => {
+  await launchApp({
+    api: new FakeApi({ 'GET /bills': buildPage([buildBill(), buildBill({ period: '2026-12' })]) }),
+  });
+  await pressText('January 2027 bill');
+  await pressButton('Attach slip');
+
+  await typeText(AMOUNT_LABEL, '9,540');
+
+  expect(screen.getByText(/Attach the same slip to each of them/)).toBeVisible();
+});
+
+it('closes the form when the bill is paid meanwhile', async () => {
+  const { api } = await openSlipForm();
+  api.setResponse('GET /bills', buildPage([buildPaidBill()]));
+
+  await returnToForeground();
+
+  expect(await screen.findByText(/This bill is already paid/)).toBeVisible();
+});
+
 it('opens the gallery when the camera is denied', async () => {
   const { device } = await openSlipForm();
   device.photoService.requestCameraPermission.mockResolvedValue(false);
@@ -120,6 +141,16 @@ it('recovers the photo after Android killed the app behind the camera', async ()
 it('asks before discarding a chosen photo', async () => {
   await openSlipForm();
   await pressButton('Gallery');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Leave this screen?')).toBeVisible();
+});
+
+it('asks before discarding a chosen transfer time', async () => {
+  const { device, clock } = await openSlipForm();
+  await pressButton(/^Time of transfer/);
+  await act(async () => device.DateTimePicker.mock.lastCall?.[0].onConfirm(clock.now()));
 
   await pressButton('Back');
 

@@ -1,15 +1,17 @@
 import { sumAmounts } from '@hongdee/contract/money';
 import type { Bill } from '@hongdee/contract/schemas/bill';
 
-import { listOpenBills } from '@/app/bills/bill-rules';
+import { isOpenBill } from '@/app/bills/bill-rules';
 
 function sumAmountsDue(bills: Bill[]): string {
   return sumAmounts(bills.map((bill) => bill.amountDue));
 }
 
-/** A transfer is expected to cover `bill`, all open bills, or all open bills that have no submitted slip. */
-export function isExpectedAmount(amount: string, bill: Bill, allBills: Bill[]): boolean {
-  const openBills = listOpenBills(allBills);
-  const billsWithoutSlip = openBills.filter(({ status }) => status !== 'slip_submitted');
-  return [bill.amountDue, sumAmountsDue(openBills), sumAmountsDue(billsWithoutSlip)].includes(amount);
+/** True when `amount` pays `bill` and the other open bills, with or without those that have a submitted slip. */
+export function isSumOfOpenBills(amount: string, bill: Bill, allBills: Bill[]): boolean {
+  const otherBills = allBills.filter(isOpenBill).filter(({ id }) => id !== bill.id);
+  const billsWithoutSlip = otherBills.filter(({ status }) => status !== 'slip_submitted');
+  return (
+    amount === sumAmountsDue([bill, ...otherBills]) || amount === sumAmountsDue([bill, ...billsWithoutSlip])
+  );
 }

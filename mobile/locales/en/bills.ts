@@ -65,6 +65,8 @@ export const payments = {
   attachSlip: 'I have paid, attach slip',
   returnPrompt: 'Finished the transfer? Attach the slip so the office can confirm it.',
   slipPending: 'You already attached a slip to this bill. Take care not to pay twice.',
+  slipRejected:
+    'If the money has left your account, do not pay again. Attach the right slip, or ask the office.',
 };
 
 export const slips = {
@@ -93,6 +95,7 @@ export const slips = {
   takeAnother: 'Take a photo',
   amountLabel: 'Amount transferred (optional)',
   amountMismatch: 'You entered {{amount}}, but {{amountDue}} is due. Check it before you send.',
+  amountCoversSeveralBills: 'This amount covers more than one bill. Attach the same slip to each of them.',
   transferTimeLabel: 'Time of transfer (optional)',
   transferTimePlaceholder: 'Choose date and time',
   clearTransferTime: 'Clear time of transfer',

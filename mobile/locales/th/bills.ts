@@ -67,6 +67,7 @@ export const payments: typeof en.payments = {
   attachSlip: 'โอนแล้ว แนบสลิป',
   returnPrompt: 'โอนเรียบร้อยแล้วใช่ไหม แนบสลิปเพื่อให้หอพักยืนยัน',
   slipPending: 'คุณแนบสลิปของบิลนี้แล้ว ระวังโอนซ้ำ',
+  slipRejected: 'หากเงินออกจากบัญชีแล้ว ไม่ต้องโอนซ้ำ แนบสลิปที่ถูกต้องหรือสอบถามหอพัก',
 };
 
 export const slips: typeof en.slips = {
@@ -95,6 +96,7 @@ export const slips: typeof en.slips = {
   takeAnother: 'ถ่ายรูปใหม่',
   amountLabel: 'ยอดที่โอน (ไม่บังคับ)',
   amountMismatch: 'คุณกรอก {{amount}} แต่ยอดที่ต้องชำระคือ {{amountDue}} ตรวจสอบก่อนส่ง',
+  amountCoversSeveralBills: 'ยอดนี้รวมหลายบิล กรุณาแนบสลิปใบเดียวกันให้ครบทุกบิล',
   transferTimeLabel: 'เวลาที่โอน (ไม่บังคับ)',
   transferTimePlaceholder: 'เลือกวันและเวลา',
   clearTransferTime: 'ล้างเวลาที่โอน',
