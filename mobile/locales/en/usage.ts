@@ -1,1 +1,37 @@
-export const usage = {};
+export const usage = {
+  title: 'Water and electricity',
+  utility: {
+    water: 'Water',
+    electricity: 'Electricity',
+  },
+  used: {
+    water: 'Water used: {{units}}',
+    electricity: 'Electricity used: {{units}}',
+  },
+  moreThanLastMonth: '{{units}} more than the month before',
+  lessThanLastMonth: '{{units}} less than the month before',
+  sameAsLastMonth: 'Same as the month before',
+  viewChart: 'See your use by month',
+  viewComparison: 'See what changed since the {{bill}}',
+  noBill: 'No bill',
+  noUnits: 'No units on this bill',
+  finalBar: 'Final',
+  scrollHint: 'Swipe for earlier months',
+  comparedWithLastMonth: 'Compared with the month before',
+  comparedWithBill: 'Compared with the {{bill}}',
+  firstBill: 'This is your first bill for this stay, so there is nothing to compare yet.',
+  historyNotLoaded: 'The comparison appears once your earlier bills have loaded.',
+  missingMonthNote: 'There is no bill between these two, so they may cover different lengths of time.',
+  finalBillNote: 'A final bill may cover only part of a month.',
+  noChanges: 'No charge changed.',
+  usedMore: 'Used {{units}} more',
+  usedLess: 'Used {{units}} less',
+  rateChanged: 'Rate {{previous}} → {{current}}',
+  chargeAdded: 'New on this bill',
+  chargeRemoved: 'Not on this bill',
+  otherDifference: 'Other difference',
+  discrepancySummary: 'A meter reading differs from the previous bill',
+  discrepancyTitle: 'Check the meter reading: {{label}}',
+  discrepancyMessage:
+    'This bill starts at {{start}}, but the previous bill ended at {{previousEnd}}. Unless the meter was replaced, ask the office why.',
+};

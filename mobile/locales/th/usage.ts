@@ -1,3 +1,38 @@
 import type * as en from '../en/usage';
 
-export const usage: typeof en.usage = {};
+export const usage: typeof en.usage = {
+  title: 'การใช้น้ำและไฟ',
+  utility: {
+    water: 'น้ำ',
+    electricity: 'ไฟฟ้า',
+  },
+  used: {
+    water: 'ใช้น้ำ {{units}}',
+    electricity: 'ใช้ไฟ {{units}}',
+  },
+  moreThanLastMonth: 'มากกว่าเดือนก่อน {{units}}',
+  lessThanLastMonth: 'น้อยกว่าเดือนก่อน {{units}}',
+  sameAsLastMonth: 'เท่ากับเดือนก่อน',
+  viewChart: 'ดูการใช้รายเดือน',
+  viewComparison: 'ดูส่วนที่ต่างจาก{{bill}}',
+  noBill: 'ไม่มีบิล',
+  noUnits: 'บิลนี้ไม่ระบุจำนวนหน่วย',
+  finalBar: 'ย้ายออก',
+  scrollHint: 'เลื่อนเพื่อดูเดือนก่อนหน้า',
+  comparedWithLastMonth: 'เทียบกับเดือนก่อน',
+  comparedWithBill: 'เทียบกับ{{bill}}',
+  firstBill: 'บิลนี้เป็นบิลแรกของการเช่าครั้งนี้ จึงยังไม่มีบิลให้เทียบ',
+  historyNotLoaded: 'จะแสดงผลเปรียบเทียบเมื่อโหลดบิลก่อนหน้าแล้ว',
+  missingMonthNote: 'ไม่มีบิลของเดือนที่อยู่ระหว่างสองบิลนี้ ระยะเวลาที่คิดจึงอาจไม่เท่ากัน',
+  finalBillNote: 'บิลย้ายออกอาจคิดไม่เต็มเดือน',
+  noChanges: 'ทุกรายการเท่าเดิม',
+  usedMore: 'ใช้เพิ่มขึ้น {{units}}',
+  usedLess: 'ใช้ลดลง {{units}}',
+  rateChanged: 'หน่วยละ {{previous}} → {{current}}',
+  chargeAdded: 'รายการใหม่ในบิลนี้',
+  chargeRemoved: 'ไม่มีในบิลนี้',
+  otherDifference: 'ส่วนต่างอื่น ๆ',
+  discrepancySummary: 'เลขมิเตอร์ไม่ต่อจากบิลก่อน',
+  discrepancyTitle: 'ตรวจสอบเลขมิเตอร์: {{label}}',
+  discrepancyMessage: 'บิลนี้เริ่มที่ {{start}} แต่บิลก่อนจบที่ {{previousEnd}} หากไม่ได้เปลี่ยนมิเตอร์ กรุณาสอบถามหอพัก',
+};
