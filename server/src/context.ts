@@ -1,6 +1,7 @@
 import type { Clock } from '@hongdee/contract/dates';
 
-import { createConnectionPool, createDatabase, type Database, getDatabaseName } from './database/connection';
+import { createDatabase, type Database, getDatabaseName } from './database/connection';
+import { createPoolWithTimeouts } from './database/timeouts';
 import type { MediaStorage } from './media/media-storage';
 import { createRateLimiter, type RateLimiter } from './rate-limits/rate-limiter';
 
@@ -19,7 +20,7 @@ interface ServerContextOptions extends Pick<ServerContext, 'clock' | 'mediaStora
 
 /** The caller closes the connection pool with `database.destroy()`. */
 export function createServerContext({ databaseUrl, ...dependencies }: ServerContextOptions): ServerContext {
-  const pool = createConnectionPool(databaseUrl);
+  const pool = createPoolWithTimeouts(databaseUrl);
   return {
     ...dependencies,
     database: createDatabase(pool),

@@ -1,5 +1,5 @@
 import { CompiledQuery, Kysely, MysqlDialect } from 'kysely';
-import { createPool, type Pool } from 'mysql2';
+import { createPool, type Pool, type PoolOptions } from 'mysql2';
 
 import type { Tables } from './tables';
 
@@ -11,14 +11,15 @@ const CONNECT_TIMEOUT_MS = 2000;
 
 // READ COMMITTED makes each read after a row lock see the latest commit, and takes no gap locks.
 const SESSION_SETTINGS = CompiledQuery.raw(
-  "SET SESSION transaction_isolation = 'READ-COMMITTED', time_zone = '+00:00', innodb_lock_wait_timeout = 10",
+  "SET SESSION transaction_isolation = 'READ-COMMITTED', time_zone = '+00:00'",
 );
 
 export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-export function createConnectionPool(databaseUrl: string): Pool {
+/** Lets a statement run for any length of time. The server uses `createPoolWithTimeouts`. */
+export function createConnectionPool(databaseUrl: string, options?: PoolOptions): Pool {
   return createPool({
     uri: databaseUrl,
     charset: 'utf8mb4_0900_ai_ci',
@@ -26,6 +27,7 @@ export function createConnectionPool(databaseUrl: string): Pool {
     dateStrings: ['DATE'],
     connectionLimit: POOL_SIZE,
     connectTimeout: CONNECT_TIMEOUT_MS,
+    ...options,
   });
 }
 

@@ -1,3 +1,7 @@
+export class DatabaseTimeoutError extends Error {
+  readonly code = 'DATABASE_TIMEOUT';
+}
+
 function getErrorCode(error: unknown): unknown {
   return error instanceof Error && 'code' in error ? error.code : undefined;
 }
@@ -16,6 +20,7 @@ export function isDuplicateKeyError(error: unknown, indexName: string): boolean 
 }
 
 const UNAVAILABLE_ERROR_CODES = new Set<unknown>([
+  'DATABASE_TIMEOUT',
   'ER_CON_COUNT_ERROR',
   'ER_LOCK_DEADLOCK',
   'ER_LOCK_WAIT_TIMEOUT',
