@@ -17,6 +17,7 @@ async function deleteExpiredRows(
   table: keyof AccountTables,
   keyColumn: string,
   expiryFilter: Expression<SqlBool>,
+  signal: AbortSignal | undefined,
 ): Promise<void> {
   const primaryKey = sql.ref<string>(keyColumn);
   const batchQuery = database
@@ -26,7 +27,7 @@ async function deleteExpiredRows(
     .limit(BATCH_SIZE);
 
   let rows = await batchQuery.execute();
-  while (rows.length > 0) {
+  while (rows.length > 0 && !signal?.aborted) {
     const keys = rows.map((row) => row.key);
     await runTransaction(database, (transaction) =>
       transaction.deleteFrom(table).where(primaryKey, 'in', keys).where(expiryFilter).execute(),
@@ -35,12 +36,22 @@ async function deleteExpiredRows(
   }
 }
 
-export async function purgeExpiredCredentials({ database, clock }: WorkerContext): Promise<void> {
+/** `signal` ends the run after the current batch. */
+export async function purgeExpiredCredentials(
+  { database, clock }: WorkerContext,
+  signal?: AbortSignal,
+): Promise<void> {
   const now = clock.now();
   const registrationCutoff = subMilliseconds(now, REGISTRATION_RETENTION_MS);
-  await deleteExpiredRows(database, 'registrations', 'id', sql`codeExpiresAt <= ${registrationCutoff}`);
-  await deleteExpiredRows(database, 'password_resets', 'email', sql`codeExpiresAt <= ${now}`);
-  await deleteExpiredRows(database, 'sessions', 'id', sql`expiresAt <= ${now}`);
+  await deleteExpiredRows(
+    database,
+    'registrations',
+    'id',
+    sql`codeExpiresAt <= ${registrationCutoff}`,
+    signal,
+  );
+  await deleteExpiredRows(database, 'password_resets', 'email', sql`codeExpiresAt <= ${now}`, signal);
+  await deleteExpiredRows(database, 'sessions', 'id', sql`expiresAt <= ${now}`, signal);
   // rate-limiter-flexible computes `expire` from the system time, not from the injected clock.
-  await deleteExpiredRows(database, 'rate_limits', 'key', sql`expire <= ${Date.now()}`);
+  await deleteExpiredRows(database, 'rate_limits', 'key', sql`expire <= ${Date.now()}`, signal);
 }

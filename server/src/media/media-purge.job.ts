@@ -20,9 +20,9 @@ async function purgeBatch({ database, mediaStorage }: WorkerContext, mediaKeys: 
 /**
  * Deletes the files that nothing has referenced for `RETENTION_DAYS`. It first commits that a row cannot be
  * attached, then deletes the file, and last the row. Each step is idempotent, so a second worker or a run
- * after a crash may repeat it.
+ * after a crash may repeat it. `signal` ends the run after the current batch.
  */
-export async function purgeUnreferencedMedia(context: WorkerContext): Promise<void> {
+export async function purgeUnreferencedMedia(context: WorkerContext, signal?: AbortSignal): Promise<void> {
   const cutoffTime = new Date(context.clock.now().getTime() - RETENTION_DAYS * millisecondsInDay);
   let mediaKeys: string[];
   do {
@@ -30,5 +30,5 @@ export async function purgeUnreferencedMedia(context: WorkerContext): Promise<vo
       claimMediaForPurge(transaction, cutoffTime, BATCH_SIZE),
     );
     await purgeBatch(context, mediaKeys);
-  } while (mediaKeys.length === BATCH_SIZE);
+  } while (mediaKeys.length === BATCH_SIZE && !signal?.aborted);
 }

@@ -4,7 +4,6 @@ import { milliseconds } from 'date-fns/milliseconds';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 
 import { deleteUser, listUserIdsDueForDeletion, listUserTenancyKeys, lockUser } from './user.repository';
-import { recordTenancyEvent } from './user.service';
 import { deletePasswordReset } from '../auth/password-reset.repository';
 import { deleteRegistrationsByEmail } from '../auth/registration.repository';
 import type { Database } from '../database/connection';
@@ -12,18 +11,18 @@ import { runTransaction } from '../database/transaction';
 import { recordEvent } from '../events/event.repository';
 import { expireUnreferencedUploads } from '../media/media.repository';
 import { removeRepairPhotos } from '../repairs/repair.repository';
-import { lockRoom } from '../rooms/room.repository';
-import { findLatestTenancy, findTenancy, lockTenancy, updateTenancy } from '../tenancies/tenancy.repository';
-import { markTenancyEnded } from '../tenancies/tenancy.service';
+import { findLatestTenancy } from '../tenancies/tenancy.repository';
+import {
+  lockRoomAndTenancy,
+  markTenancyCancelled,
+  markTenancyEnded,
+  recordTenancyEvent,
+} from '../tenancies/tenancy.service';
 import type { WorkerContext } from '../worker/worker-context';
 
-/** Takes the locks of `changeTenancy`, in the caller's transaction. */
 async function lockLatestTenancy(transaction: Database, userId: string): Promise<TenancyResult | undefined> {
   const tenancy = await findLatestTenancy(transaction, userId);
-  if (!tenancy) return undefined;
-  await lockRoom(transaction, tenancy.roomId);
-  await lockTenancy(transaction, { userId }, tenancy.id);
-  return findTenancy(transaction, { userId }, tenancy.id);
+  return tenancy && lockRoomAndTenancy(transaction, tenancy);
 }
 
 async function terminateTenancy(transaction: Database, tenancy: TenancyResult, now: Date): Promise<void> {
@@ -31,8 +30,7 @@ async function terminateTenancy(transaction: Database, tenancy: TenancyResult, n
     await markTenancyEnded(transaction, tenancy, now);
     await recordTenancyEvent(transaction, tenancy, 'tenancy_ended', now);
   } else if (tenancy.status === 'pending') {
-    await updateTenancy(transaction, tenancy.id, { status: 'cancelled', decidedAt: now });
-    await recordTenancyEvent(transaction, tenancy, 'tenancy_cancelled', now);
+    await markTenancyCancelled(transaction, tenancy, now);
   }
 }
 
@@ -66,9 +64,13 @@ async function deleteAccountIfDue(transaction: Database, userId: string, now: Da
 }
 
 /** Deletes each account in its own transaction. A failed one is logged, and retried by the next run. */
-export async function deleteDueAccounts({ database, clock, logger }: WorkerContext): Promise<void> {
+export async function deleteDueAccounts(
+  { database, clock, logger }: WorkerContext,
+  signal?: AbortSignal,
+): Promise<void> {
   const now = clock.now();
   for (const userId of await listUserIdsDueForDeletion(database, getDeletionCutoff(now))) {
+    if (signal?.aborted) return;
     try {
       await runTransaction(database, (transaction) => deleteAccountIfDue(transaction, userId, now));
     } catch (error) {
