@@ -5,6 +5,17 @@ import path from 'node:path';
 import { type MediaStorage, runStorageOperation } from './media-storage';
 
 const DIRECTORY_MODE = 0o750;
+const OPERATION_TIMEOUT_MS = 6000;
+
+/** Only stops waiting for `operation`, because a system call on a stalled mount cannot be aborted. */
+function rejectOnTimeout<Result>(operation: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      reject(new Error(`The file operation timed out after ${OPERATION_TIMEOUT_MS} ms.`));
+    }, OPERATION_TIMEOUT_MS);
+    operation.finally(() => clearTimeout(timer)).then(resolve, reject);
+  });
+}
 
 /** Makes a created or deleted entry of `directory` survive a power failure. */
 async function syncDirectory(directory: string): Promise<void> {
@@ -28,10 +39,8 @@ export function createDirectoryStorage(rootDirectory: string): MediaStorage {
     key: string,
     operation: (filePath: string) => Promise<Result>,
   ): Promise<Result> {
-    return runStorageOperation(async () => {
-      await access(rootDirectory);
-      return operation(path.join(rootDirectory, key));
-    });
+    const result = access(rootDirectory).then(() => operation(path.join(rootDirectory, key)));
+    return runStorageOperation(() => rejectOnTimeout(result));
   }
 
   return {

@@ -9,29 +9,11 @@ export interface MediaStorage {
   deleteFile: (key: string) => Promise<void>;
 }
 
-const STORAGE_TIMEOUT_MS = 3000;
-
-/**
- * Rejects with `SERVICE_UNAVAILABLE` when `operation` fails or times out. The timeout does not wait for
- * `operation` to react to `abortSignal`, because a system call on a stalled mount cannot be aborted.
- */
-export async function runStorageOperation<Result>(
-  operation: (abortSignal: AbortSignal) => Promise<Result>,
-): Promise<Result> {
-  const abortController = new AbortController();
-  let timer: NodeJS.Timeout | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => {
-      reject(new Error(`The storage operation timed out after ${STORAGE_TIMEOUT_MS} ms.`));
-      abortController.abort();
-    }, STORAGE_TIMEOUT_MS);
-  });
-
+/** Rejects with `SERVICE_UNAVAILABLE` when `operation` fails. */
+export async function runStorageOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
   try {
-    return await Promise.race([operation(abortController.signal), timeout]);
+    return await operation();
   } catch (cause) {
     throw new ApiError('SERVICE_UNAVAILABLE', 'The media storage is unavailable.', { cause });
-  } finally {
-    clearTimeout(timer);
   }
 }

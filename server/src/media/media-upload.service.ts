@@ -50,15 +50,11 @@ async function prepareFile({ content, purpose }: Upload, logger: FastifyBaseLogg
 }
 
 /** Inserts the row before it writes the file, so the purge finds whatever a crash leaves behind. */
-export async function storeUpload(
+async function storeFile(
   { database, clock, mediaStorage }: ServerContext,
-  upload: Upload,
-  logger: FastifyBaseLogger,
+  { purpose, propertyId, uploaderUserId }: Upload,
+  file: PreparedFile,
 ): Promise<UploadedMedia> {
-  const { purpose, propertyId, uploaderUserId } = upload;
-  const enqueueUpload = isTenantMediaPurpose(purpose) ? enqueueTenantUpload : enqueueManagementUpload;
-  const file = await enqueueUpload(upload.content.length, () => prepareFile(upload, logger));
-
   const mediaKey = `${purpose}s/${createId()}.${file.extension}`;
   const contentType = CONTENT_TYPES[file.extension];
   const now = clock.now();
@@ -76,4 +72,17 @@ export async function storeUpload(
   await mediaStorage.writeFile(mediaKey, file.content, contentType);
   await markMediaStored(database, mediaKey);
   return { key: mediaKey };
+}
+
+/** The upload stays in its queue until it is stored, so slow storage cannot fill the memory. */
+export function storeUpload(
+  context: ServerContext,
+  upload: Upload,
+  logger: FastifyBaseLogger,
+): Promise<UploadedMedia> {
+  const enqueueUpload = isTenantMediaPurpose(upload.purpose) ? enqueueTenantUpload : enqueueManagementUpload;
+  return enqueueUpload(upload.content.length, async (limitConcurrency) => {
+    const file = await limitConcurrency(() => prepareFile(upload, logger));
+    return storeFile(context, upload, file);
+  });
 }

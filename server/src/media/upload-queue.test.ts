@@ -9,14 +9,16 @@ function waitForever() {
 }
 
 describe('createUploadQueue', () => {
-  it('runs at most `concurrency` tasks at once', async () => {
+  it('runs at most `concurrency` limited operations at once', async () => {
     const enqueueUpload = createUploadQueue({ concurrency: 2, maxQueuedBytes: 100 });
-    const task = vi.fn(waitForever);
+    const operation = vi.fn(waitForever);
 
-    for (let index = 0; index < 3; index++) void enqueueUpload(10, task);
+    for (let index = 0; index < 3; index++) {
+      void enqueueUpload(10, (limitConcurrency) => limitConcurrency(operation));
+    }
     await setImmediate();
 
-    expect(task).toHaveBeenCalledTimes(2);
+    expect(operation).toHaveBeenCalledTimes(2);
   });
 
   it('refuses a task that exceeds maxQueuedBytes', async () => {

@@ -9,7 +9,11 @@ interface UploadQueueOptions {
   maxQueuedBytes: number;
 }
 
-type UploadQueue = <Result>(byteCount: number, task: () => Promise<Result>) => Promise<Result>;
+/** `task` holds `byteCount` bytes until it settles. It runs its CPU-bound part through `limitConcurrency`. */
+type UploadQueue = <Result>(
+  byteCount: number,
+  task: (limitConcurrency: ReturnType<typeof pLimit>) => Promise<Result>,
+) => Promise<Result>;
 
 /** Bounds the memory of waiting and running uploads. Rejects with `SERVICE_UNAVAILABLE` when it is full. */
 export function createUploadQueue({ concurrency, maxQueuedBytes }: UploadQueueOptions): UploadQueue {
@@ -29,7 +33,7 @@ export function createUploadQueue({ concurrency, maxQueuedBytes }: UploadQueueOp
 
     queuedBytes += byteCount;
     try {
-      return await limitConcurrency(task);
+      return await task(limitConcurrency);
     } finally {
       queuedBytes -= byteCount;
     }
