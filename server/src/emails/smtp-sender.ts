@@ -23,6 +23,8 @@ export function createSmtpSender({
 }: SmtpSenderOptions): EmailSender {
   const transport = createTransport({
     url: smtpUrl,
+    // Otherwise a server that offers no STARTTLS would get the password in plain text.
+    requireTLS: new URL(smtpUrl).username !== '' || undefined,
     dnsTimeout: timeoutMs,
     connectionTimeout: timeoutMs,
     greetingTimeout: timeoutMs,

@@ -13,24 +13,38 @@ export interface ReceivedEmail extends EmailMessage {
 
 export type SmtpListener = Awaited<ReturnType<typeof startSmtpListener>>;
 
+interface SmtpListenerOptions {
+  /** The only login that may send. By default, none is needed. */
+  login?: { username: string; password: string };
+  /** Offers STARTTLS with the self-signed certificate of smtp-server. */
+  hasStartTls?: boolean;
+}
+
 function createSmtpError(responseCode: number) {
   return Object.assign(new Error('Refused by the test listener'), { responseCode });
 }
 
-/** Starts a real SMTP server on loopback, without TLS or a login. */
-export async function startSmtpListener() {
+/** Starts a real SMTP server on loopback. */
+export async function startSmtpListener({ login, hasStartTls }: SmtpListenerOptions = {}) {
   function checkAddress({ address }, session, callback) {
     const responseCode = listener.responseCodesByAddress.get(address);
     callback(responseCode ? createSmtpError(responseCode) : undefined);
   }
 
   const server = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    disabledCommands: hasStartTls ? [] : ['STARTTLS'],
+    authOptional: login === undefined,
+    allowInsecureAuth: true,
     disableReverseLookup: true,
     closeTimeout: 1,
     onConnect(session, callback) {
       if (listener.state === 'available') callback();
       if (listener.state === 'unavailable') callback(createSmtpError(421));
+    },
+    onAuth({ username, password }, { secure }, callback) {
+      listener.loginAttempts.push({ username, isEncrypted: secure });
+      if (username === login?.username && password === login?.password) callback(null, { user: username });
+      else callback(createSmtpError(535));
     },
     onMailFrom: checkAddress,
     onRcptTo: checkAddress,
@@ -55,6 +69,7 @@ export async function startSmtpListener() {
     /** `unavailable` greets with 421, and `unresponsive` never greets. */
     state: 'available' as 'available' | 'unavailable' | 'unresponsive',
     receivedEmails: [] as ReceivedEmail[],
+    loginAttempts: [] as { username: string; isEncrypted: boolean }[],
     /** A sender or recipient in this map is refused with its SMTP response code. */
     responseCodesByAddress: new Map<string, number>(),
     stop: () => new Promise<void>((resolve) => server.close(resolve)),
