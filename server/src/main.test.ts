@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { Agent, request } from 'node:http';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
@@ -127,6 +127,18 @@ describe('the production server', () => {
     expect(await result).toMatchObject({
       exitCode: 1,
       stderr: `Cannot listen on 127.0.0.1:${port} (EADDRINUSE). Check HOST and PORT.\n`,
+    });
+  });
+
+  it('reports a media directory that cannot be created in one line', async () => {
+    const filePath = path.join(mediaDirectory, 'file');
+    await writeFile(filePath, '');
+
+    const { result } = spawnServer({ MEDIA_DIRECTORY: filePath });
+
+    expect(await result).toMatchObject({
+      exitCode: 1,
+      stderr: `Cannot create directory ${filePath} (EEXIST). Check MEDIA_DIRECTORY.\n`,
     });
   });
 

@@ -1,6 +1,7 @@
 // The production entry point: the API and the worker in one process.
 import { systemClock } from '@hongdee/contract/dates';
 import closeWithGrace from 'close-with-grace';
+import type { Logger } from 'pino';
 
 import { parseServerConfig, type ServerConfig } from './config';
 import { createServerContext } from './context';
@@ -17,9 +18,19 @@ import { startWorker } from './worker/worker';
 
 /** Longer than the senders' timeouts, so that the worker can record its last batch. */
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
+
+function openMediaDirectory(directory: string): MediaStorage {
+  try {
+    return createDirectoryStorage(directory);
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    throw new StartupError(`Cannot create directory ${directory} (${code}). Check MEDIA_DIRECTORY.`);
+  }
+}
 
 function createMediaStorage(config: ServerConfig): MediaStorage {
-  if (config.MEDIA_DIRECTORY !== undefined) return createDirectoryStorage(config.MEDIA_DIRECTORY);
+  if (config.MEDIA_DIRECTORY !== undefined) return openMediaDirectory(config.MEDIA_DIRECTORY);
   return createS3Storage({
     bucket: config.S3_BUCKET,
     region: config.S3_REGION,
@@ -30,13 +41,30 @@ function createMediaStorage(config: ServerConfig): MediaStorage {
 }
 
 async function startListening(app: AppInstance, { HOST, PORT }: ServerConfig): Promise<void> {
-  await app.ready();
   try {
     await app.listen({ host: HOST, port: PORT });
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
     throw new StartupError(`Cannot listen on ${HOST}:${PORT} (${code}). Check HOST and PORT.`);
   }
+}
+
+/** Calls `stopServer` once, after a signal or an unhandled error, and then ends the process. */
+function registerShutdown(logger: Logger, stopServer: () => Promise<void>): void {
+  const options = {
+    delay: SHUTDOWN_TIMEOUT_MS,
+    logger: { error: (error: unknown) => logger.error({ err: error }, 'The shutdown failed.') },
+    // closeWithGrace exits at once on a second signal. Ctrl-C and systemd deliver these twice: directly,
+    // and through npm.
+    skip: [...STOP_SIGNALS],
+  };
+  const shutdown = closeWithGrace(options, async ({ err }) => {
+    if (err) logger.fatal({ err }, 'Shutting down after an unhandled error.');
+    else logger.info('Shutting down.');
+    await stopServer();
+  });
+  const firstSignal = new Promise((resolve) => STOP_SIGNALS.forEach((signal) => process.on(signal, resolve)));
+  void firstSignal.then(() => shutdown.close());
 }
 
 async function main(): Promise<void> {
@@ -52,7 +80,7 @@ async function main(): Promise<void> {
   await assertDatabaseMigrated(context.database);
 
   const app = buildServer(context, { logger, trustProxy: config.TRUST_PROXY });
-  await startListening(app, config);
+  await app.ready();
   const stopWorker = startWorker({
     ...context,
     logger,
@@ -60,16 +88,13 @@ async function main(): Promise<void> {
     pushSender: createGatewaySender({ gatewayUrl: config.PUSH_GATEWAY_URL }),
   });
 
-  const shutdownLogger = { error: (error: unknown) => logger.error({ err: error }, 'The shutdown failed.') };
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: shutdownLogger }, async ({ err, signal }) => {
-    if (err) logger.fatal({ err }, 'Shutting down after an unhandled error.');
-    else logger.info({ signal }, 'Shutting down.');
-
+  registerShutdown(logger, async () => {
     // `close` ends only the idle connections. This ends each of the others after its response.
     app.server.keepAliveTimeout = 1;
     await Promise.all([app.close(), stopWorker()]);
     await context.database.destroy();
   });
+  await startListening(app, config);
 }
 
 await main().catch(exitOnStartupError);
