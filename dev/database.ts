@@ -5,6 +5,7 @@ import { migrateDatabase } from '@hongdee/server/database/migrate';
 import { createConnection } from 'mysql2/promise';
 
 const DEFAULT_SERVER_URL = 'mysql://root@127.0.0.1:3306';
+const URL_EXAMPLE = 'DATABASE_URL=mysql://user:password@host:port';
 
 export interface TemporaryDatabase {
   databaseUrl: string;
@@ -34,8 +35,11 @@ export async function exitUnlessMysqlReachable(): Promise<void> {
     await executeOnServer('SELECT 1');
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
+    const address = serverUrl?.host ?? 'an invalid address';
     console.error(
-      `Cannot connect to MySQL at ${serverUrl?.host ?? 'an invalid address'} (${code}). Start it, or set DATABASE_URL=mysql://user:password@host:port.`,
+      code?.startsWith('ER_ACCESS_DENIED')
+        ? `MySQL at ${address} refused the login of user "${serverUrl?.username}". Set ${URL_EXAMPLE}.`
+        : `Cannot connect to MySQL at ${address} (${code}). Start it, or set ${URL_EXAMPLE}.`,
     );
     process.exit(1);
   }
@@ -54,10 +58,14 @@ export async function prepareDatabase(databaseName: string): Promise<string> {
   return databaseUrl;
 }
 
+export function dropDatabase(databaseName: string): Promise<void> {
+  return executeOnServer('DROP DATABASE IF EXISTS ??', [databaseName]);
+}
+
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const databaseName = `hongdee_test_${randomBytes(6).toString('hex')}`;
   return {
     databaseUrl: await prepareDatabase(databaseName),
-    dropDatabase: () => executeOnServer('DROP DATABASE ??', [databaseName]),
+    dropDatabase: () => dropDatabase(databaseName),
   };
 }
