@@ -1,25 +1,21 @@
 import { getBangkokDate } from '@hongdee/contract/dates';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 
 import { subscribeToForeground } from '@/app/runtime/resume-events';
 import { useAppRuntime } from '@/app/runtime/runtime-context';
 
-const UPDATE_INTERVAL_MS = 60_000;
-
-/** The injected clock's time, updated each minute and on return to the foreground. */
+/** The injected clock's time, updated on the minute and on return to the foreground. */
 export function useNow(): Date {
   const { clock } = useAppRuntime();
   const [now, setNow] = useState(() => clock.now());
 
+  useEffect(() => subscribeToForeground(() => setNow(clock.now())), [clock]);
   useEffect(() => {
-    const updateNow = (): void => setNow(clock.now());
-    const timer = setInterval(updateNow, UPDATE_INTERVAL_MS);
-    const unsubscribe = subscribeToForeground(updateNow);
-    return () => {
-      clearInterval(timer);
-      unsubscribe();
-    };
-  }, [clock]);
+    const delayMs = millisecondsInMinute - (now.getTime() % millisecondsInMinute);
+    const timer = setTimeout(() => setNow(clock.now()), delayMs);
+    return () => clearTimeout(timer);
+  }, [clock, now]);
   return now;
 }
 

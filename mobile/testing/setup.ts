@@ -25,5 +25,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 
-// With the default timer, react-query would update components after the `act` scope has closed.
+// With the default timer, a query would update the screen only after `fireEventAsync` has resolved.
 notifyManager.setScheduler(queueMicrotask);
+
+// Tests run the whole app, whose requests and timers finish outside `act`. They wait with `findBy` queries.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});

@@ -12,7 +12,7 @@ import { listPendingDocuments } from '@/app/lease/lease-rules';
 import { useLeaseDocuments } from '@/app/lease/useLeaseDocuments';
 import { useTenantNavigation } from '@/app/navigation/routes';
 import { usePackages } from '@/app/packages/usePackages';
-import type { QueryState } from '@/app/queries/query-state';
+import type { ListQueryState, QueryState } from '@/app/queries/query-state';
 import { useUserQuery } from '@/app/queries/useUser';
 import { isOpenRepair } from '@/app/repairs/repair-rules';
 import { useRepairs } from '@/app/repairs/useRepairs';
@@ -38,11 +38,12 @@ function formatLoadState(query: QueryState<unknown>, t: TFunction): string {
   return query.error ? t('common.loadFailed') : t('common.loading');
 }
 
-function formatRepairSummary(query: QueryState<Repair[]>, queuedCount: number, t: TFunction): string {
+function formatRepairSummary(query: ListQueryState<Repair>, queuedCount: number, t: TFunction): string {
   if (queuedCount > 0) return t('services.queuedRepairs', { count: queuedCount });
   if (!query.data) return formatLoadState(query, t);
   const count = query.data.filter(isOpenRepair).length;
-  return count > 0 ? t('services.openRepairs', { count }) : t('services.noOpenRepairs');
+  if (count > 0) return t('services.openRepairs', { count });
+  return query.hasNextPage ? t('services.viewRepairs') : t('services.noOpenRepairs');
 }
 
 function formatPackageSummary(query: QueryState<Package[]>, t: TFunction): string {

@@ -8,6 +8,7 @@ import { BillsScreen } from '@/app/bills/bills';
 import { Icon, type IconName } from '@/app/components/Icon';
 import { ServicesScreen } from '@/app/home/services';
 import { TabHeader } from '@/app/home/TabHeader';
+import { usePrefetchServices } from '@/app/home/usePrefetchServices';
 import { NoticesScreen } from '@/app/notices/notices';
 import { useUnreadNoticeCount } from '@/app/notices/useAnnouncements';
 import { ProfileScreen } from '@/app/profile/profile';
@@ -32,6 +33,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 export function HomeTabs(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  usePrefetchServices();
   const unreadCount = useUnreadNoticeCount();
   const badgeOptions = {
     tabBarBadge: unreadCount,

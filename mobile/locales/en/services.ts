@@ -3,6 +3,7 @@ export const services = {
   openRepairs_one: '{{count}} open request',
   openRepairs_other: '{{count}} open requests',
   noOpenRepairs: 'No open requests',
+  viewRepairs: 'View your requests',
   waitingPackages: '{{count}} to collect',
   noWaitingPackages: 'Nothing to collect',
   pendingRenewal: 'Renewal offer to answer',

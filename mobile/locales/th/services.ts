@@ -5,6 +5,7 @@ export const services: typeof en.services = {
   openRepairs_one: 'รอซ่อมเสร็จ {{count}} รายการ',
   openRepairs_other: 'รอซ่อมเสร็จ {{count}} รายการ',
   noOpenRepairs: 'ไม่มีงานซ่อมค้าง',
+  viewRepairs: 'ดูรายการแจ้งซ่อม',
   waitingPackages: 'รอรับ {{count}} ชิ้น',
   noWaitingPackages: 'ไม่มีพัสดุรอรับ',
   pendingRenewal: 'มีข้อเสนอต่อสัญญา',
