@@ -3,8 +3,8 @@ import { getBangkokDate } from '@hongdee/contract/dates';
 import type { Locale } from '@hongdee/contract/locales';
 import type { ManagedAnnouncementResult } from '@hongdee/contract/schemas/announcement';
 
-import { createExcerpt } from './excerpt';
 import type { NotificationTexts } from '../database/tables/notifications';
+import { createExcerpt } from '../notifications/excerpt';
 
 const START_LABELS = { th: 'ตั้งแต่', en: 'From' };
 const END_LABELS = { th: 'ถึง', en: 'Until' };

@@ -2,8 +2,8 @@
 import { CHANNEL_BY_NOTIFICATION_TYPE } from '@hongdee/contract/notifications';
 import { z } from 'zod';
 
+import { createExcerpt } from './excerpt';
 import type { PushFailure, PushMessage, PushSender } from './push-sender';
-import { createExcerpt } from '../announcements/excerpt';
 
 const APNS_TOPIC = 'app.hongdee.tenant';
 const PLATFORM_CODES = { ios: 1, android: 2 };

@@ -2,7 +2,7 @@ import type { Locale } from '@hongdee/contract/locales';
 import type { RepairStatus, UpdateRepairInput } from '@hongdee/contract/schemas/repair';
 
 import type { RepairWithKeys } from './repair.repository';
-import { createExcerpt } from '../announcements/excerpt';
+import { createExcerpt } from '../notifications/excerpt';
 import type { NewNotification } from '../notifications/notify';
 
 const TITLES_BY_STATUS: Record<RepairStatus, Record<Locale, string>> = {

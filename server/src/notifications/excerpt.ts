@@ -3,7 +3,7 @@ const MAX_EXCERPT_LENGTH = 120;
 
 const graphemeSegmenter = new Intl.Segmenter();
 
-/** Shortens a landlord's `text` to one line for a notification, without splitting an emoji or a Thai cluster. */
+/** Shortens `text` to one line for a notification, without splitting an emoji or a Thai cluster. */
 export function createExcerpt(text: string): string {
   const line = text.replace(/\s+/g, ' ');
   const firstOmittedGrapheme = graphemeSegmenter.segment(line).containing(MAX_EXCERPT_LENGTH);
