@@ -11,12 +11,12 @@ import {
   publicClient,
   requestResetCode,
   runDuringWrite,
-  sendConcurrentRequests,
   submitLogin,
   submitRefresh,
   submitReset,
   TEST_PASSWORD,
 } from '../testing/account-fixtures';
+import { countOutcomes, startConcurrently } from '../testing/concurrent-requests';
 import { clock } from '../testing/test-server';
 import { updateUser } from '../users/user.repository';
 
@@ -62,7 +62,7 @@ describe('POST /auth/forgot', () => {
 
   it('sends a code with new attempts', async () => {
     const { email, code } = await createAccountWithResetCode();
-    await sendConcurrentRequests(5, () => submitReset(email, buildWrongCode(code)));
+    await countOutcomes(startConcurrently(() => submitReset(email, buildWrongCode(code)), 5));
 
     await submitReset(email, await requestResetCode(email));
 
@@ -90,15 +90,15 @@ describe('POST /auth/reset', () => {
   it('accepts a code once among 20 concurrent requests', async () => {
     const { email, code } = await createAccountWithResetCode();
 
-    expect(await sendConcurrentRequests(20, () => submitReset(email, code))).toEqual({
-      OK: 1,
+    expect(await countOutcomes(startConcurrently(() => submitReset(email, code)))).toEqual({
+      succeeded: 1,
       CODE_INVALID: 19,
     });
   });
 
   it('accepts the correct code on the fifth attempt', async () => {
     const { email, code } = await createAccountWithResetCode();
-    await sendConcurrentRequests(4, () => submitReset(email, buildWrongCode(code)));
+    await countOutcomes(startConcurrently(() => submitReset(email, buildWrongCode(code)), 4));
 
     await submitReset(email, code);
 
@@ -107,7 +107,7 @@ describe('POST /auth/reset', () => {
 
   it('refuses the correct code after five concurrent wrong ones', async () => {
     const { email, code } = await createAccountWithResetCode();
-    await sendConcurrentRequests(5, () => submitReset(email, buildWrongCode(code)));
+    await countOutcomes(startConcurrently(() => submitReset(email, buildWrongCode(code)), 5));
 
     await expect(submitReset(email, code)).rejects.toMatchObject(CODE_INVALID_ERROR);
   });

@@ -12,11 +12,11 @@ import {
   NEW_PASSWORD,
   publicClient,
   readLatestCode,
-  sendConcurrentRequests,
   submitLogin,
   submitRegistration,
   submitVerification,
 } from '../testing/account-fixtures';
+import { countOutcomes, startConcurrently } from '../testing/concurrent-requests';
 import { clock, database } from '../testing/test-server';
 
 function requestResend(registrationId: string) {
@@ -122,14 +122,14 @@ describe('POST /auth/verify', () => {
 
   it('accepts the correct code on the fifth attempt', async () => {
     const { registrationId, code } = await createUnverifiedRegistration();
-    await sendConcurrentRequests(4, () => submitVerification(registrationId, buildWrongCode(code)));
+    await countOutcomes(startConcurrently(() => submitVerification(registrationId, buildWrongCode(code)), 4));
 
     await expect(submitVerification(registrationId, code)).resolves.toHaveProperty('accessToken');
   });
 
   it('refuses the correct code after five wrong ones', async () => {
     const { registrationId, code } = await createUnverifiedRegistration();
-    await sendConcurrentRequests(5, () => submitVerification(registrationId, buildWrongCode(code)));
+    await countOutcomes(startConcurrently(() => submitVerification(registrationId, buildWrongCode(code)), 5));
 
     await expect(submitVerification(registrationId, code)).rejects.toMatchObject({
       status: 400,
@@ -140,8 +140,8 @@ describe('POST /auth/verify', () => {
   it('checks only five of 20 concurrent guesses', async () => {
     const { registrationId, code } = await createUnverifiedRegistration();
 
-    const outcomeCounts = await sendConcurrentRequests(20, () =>
-      submitVerification(registrationId, buildWrongCode(code)),
+    const outcomeCounts = await countOutcomes(
+      startConcurrently(() => submitVerification(registrationId, buildWrongCode(code))),
     );
 
     expect(outcomeCounts).toEqual({ CODE_INVALID: 5, CODE_EXPIRED: 15 });
@@ -151,8 +151,8 @@ describe('POST /auth/verify', () => {
     const { email } = await createAccount();
     const { registrationId } = await submitRegistration({ email });
 
-    const outcomeCounts = await sendConcurrentRequests(20, () =>
-      submitVerification(registrationId, '000000'),
+    const outcomeCounts = await countOutcomes(
+      startConcurrently(() => submitVerification(registrationId, '000000')),
     );
 
     expect(outcomeCounts).toEqual({ CODE_INVALID: 5, CODE_EXPIRED: 15 });
@@ -175,9 +175,11 @@ describe('POST /auth/verify', () => {
   it('accepts a code once among 20 concurrent requests', async () => {
     const { registrationId, code } = await createUnverifiedRegistration();
 
-    const outcomeCounts = await sendConcurrentRequests(20, () => submitVerification(registrationId, code));
+    const outcomeCounts = await countOutcomes(
+      startConcurrently(() => submitVerification(registrationId, code)),
+    );
 
-    expect(outcomeCounts).toEqual({ OK: 1, CODE_EXPIRED: 19 });
+    expect(outcomeCounts).toEqual({ succeeded: 1, CODE_EXPIRED: 19 });
   });
 
   it('tells the holder of a correct code that another registration was verified first', async () => {
@@ -204,7 +206,7 @@ describe('POST /auth/verify', () => {
 describe('POST /auth/resend', () => {
   it('sends a code with new attempts', async () => {
     const { email, registrationId, code } = await createUnverifiedRegistration();
-    await sendConcurrentRequests(5, () => submitVerification(registrationId, buildWrongCode(code)));
+    await countOutcomes(startConcurrently(() => submitVerification(registrationId, buildWrongCode(code)), 5));
 
     await requestResend(registrationId);
 

@@ -9,10 +9,10 @@ import {
   NEW_PASSWORD,
   publicClient,
   runDuringWrite,
-  sendConcurrentRequests,
   submitLogin,
   submitRefresh,
 } from '../testing/account-fixtures';
+import { countOutcomes, startConcurrently } from '../testing/concurrent-requests';
 import { createSignedInUser } from '../testing/fixtures';
 import { app, clock } from '../testing/test-server';
 import { updateUser } from '../users/user.repository';
@@ -104,7 +104,7 @@ describe('POST /auth/refresh', () => {
   it('accepts one token in 20 concurrent requests', async () => {
     const { tokens } = await createAccount();
 
-    expect(await sendConcurrentRequests(20, () => submitRefresh(tokens))).toEqual({ OK: 20 });
+    expect(await countOutcomes(startConcurrently(() => submitRefresh(tokens)))).toEqual({ succeeded: 20 });
   });
 
   it.each([0, 1, 2])('accepts successor %i of three while none is used', async (index) => {

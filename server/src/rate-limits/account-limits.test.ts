@@ -8,17 +8,17 @@ import {
   NEW_PASSWORD,
   publicClient,
   requestResetCode,
-  sendConcurrentRequests,
   submitLogin,
   submitRefresh,
   submitRegistration,
   submitReset,
   TEST_PASSWORD,
 } from '../testing/account-fixtures';
+import { countOutcomes, startConcurrently } from '../testing/concurrent-requests';
 import { app, database } from '../testing/test-server';
 
 function exhaustLogins(email: string) {
-  return sendConcurrentRequests(10, () => submitLogin(email, 'ผิด'));
+  return countOutcomes(startConcurrently(() => submitLogin(email, 'ผิด'), 10));
 }
 
 /** Sets every existing counter of `name` to its limit, until the test ends. */
@@ -42,7 +42,7 @@ describe('the login limit', () => {
   it('checks only 10 of 20 concurrent wrong passwords', async () => {
     const { email } = await createAccount();
 
-    expect(await sendConcurrentRequests(20, () => submitLogin(email, 'ผิด'))).toEqual({
+    expect(await countOutcomes(startConcurrently(() => submitLogin(email, 'ผิด')))).toEqual({
       CREDENTIALS_INVALID: 10,
       RATE_LIMITED: 10,
     });
@@ -51,7 +51,7 @@ describe('the login limit', () => {
   it('applies equally to an unknown address', async () => {
     const email = generateEmailAddress();
 
-    expect(await sendConcurrentRequests(20, () => submitLogin(email, 'ผิด'))).toEqual({
+    expect(await countOutcomes(startConcurrently(() => submitLogin(email, 'ผิด')))).toEqual({
       CREDENTIALS_INVALID: 10,
       RATE_LIMITED: 10,
     });
@@ -89,9 +89,9 @@ describe('the login limit', () => {
 
   it('does not count successful logins', async () => {
     const { email } = await createAccount();
-    await sendConcurrentRequests(10, () => submitLogin(email));
+    await countOutcomes(startConcurrently(() => submitLogin(email), 10));
 
-    expect(await sendConcurrentRequests(10, () => submitLogin(email))).toEqual({ OK: 10 });
+    expect(await countOutcomes(startConcurrently(() => submitLogin(email), 10))).toEqual({ succeeded: 10 });
   });
 
   it('does not affect another account on the same IP address', async () => {
@@ -124,19 +124,19 @@ describe('the e-mail limits of an address', () => {
     const { registrationId } = await createUnverifiedRegistration();
 
     expect(
-      await sendConcurrentRequests(6, () => publicClient.post('/auth/resend', { registrationId })),
-    ).toEqual({ OK: 5, RATE_LIMITED: 1 });
+      await countOutcomes(startConcurrently(() => publicClient.post('/auth/resend', { registrationId }), 6)),
+    ).toEqual({ succeeded: 5, RATE_LIMITED: 1 });
   });
 
   it('allow 20 registrations in a day', async () => {
     const email = generateEmailAddress();
     for (let hour = 0; hour < 4; hour++) {
-      await sendConcurrentRequests(4, () => submitRegistration({ email }));
+      await countOutcomes(startConcurrently(() => submitRegistration({ email }), 4));
       advanceSystemTime(60);
     }
 
-    expect(await sendConcurrentRequests(5, () => submitRegistration({ email }))).toEqual({
-      OK: 4,
+    expect(await countOutcomes(startConcurrently(() => submitRegistration({ email }), 5))).toEqual({
+      succeeded: 4,
       RATE_LIMITED: 1,
     });
   });
@@ -144,8 +144,10 @@ describe('the e-mail limits of an address', () => {
   it('allow six reset requests in an hour, also without an account', async () => {
     const email = generateEmailAddress();
 
-    expect(await sendConcurrentRequests(7, () => publicClient.post('/auth/forgot', { email }))).toEqual({
-      OK: 6,
+    expect(
+      await countOutcomes(startConcurrently(() => publicClient.post('/auth/forgot', { email }), 7)),
+    ).toEqual({
+      succeeded: 6,
       RATE_LIMITED: 1,
     });
   });
@@ -156,10 +158,12 @@ describe('the limits of a signed-in user', () => {
     const { tenantClient } = await createAccount();
     const body = { currentPassword: 'ผิด', newPassword: NEW_PASSWORD };
 
-    expect(await sendConcurrentRequests(11, () => tenantClient.post('/me/password', body))).toEqual({
-      CURRENT_PASSWORD_INCORRECT: 10,
-      RATE_LIMITED: 1,
-    });
+    expect(await countOutcomes(startConcurrently(() => tenantClient.post('/me/password', body), 11))).toEqual(
+      {
+        CURRENT_PASSWORD_INCORRECT: 10,
+        RATE_LIMITED: 1,
+      },
+    );
   });
 
   it('refuse an excess refresh with 429, which does not sign the app out', async () => {

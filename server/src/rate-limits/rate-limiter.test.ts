@@ -1,20 +1,22 @@
 import { describe, expect, it } from 'vitest';
 
-import { sendConcurrentRequests } from '../testing/account-fixtures';
+import { countOutcomes, startConcurrently } from '../testing/concurrent-requests';
 import { context, database } from '../testing/test-server';
 
 const { rateLimiter } = context;
 
 describe('createRateLimiter', () => {
   it('does not deadlock when one counter is consumed and reset concurrently', async () => {
-    const outcomeCounts = await sendConcurrentRequests(20, async () => {
-      for (let iteration = 0; iteration < 20; iteration++) {
-        await rateLimiter.consumePoint('credentialChecksPerIp', '127.0.0.2');
-        await rateLimiter.resetPoints('credentialChecksPerIp', '127.0.0.2');
-      }
-    });
+    const outcomeCounts = await countOutcomes(
+      startConcurrently(async () => {
+        for (let iteration = 0; iteration < 20; iteration++) {
+          await rateLimiter.consumePoint('credentialChecksPerIp', '127.0.0.2');
+          await rateLimiter.resetPoints('credentialChecksPerIp', '127.0.0.2');
+        }
+      }),
+    );
 
-    expect(outcomeCounts).toEqual({ OK: 20 });
+    expect(outcomeCounts).toEqual({ succeeded: 20 });
   });
 
   it('stores a hash in place of the subject', async () => {

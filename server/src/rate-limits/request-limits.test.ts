@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { sendConcurrentRequests } from '../testing/account-fixtures';
+import { countOutcomes, startConcurrently } from '../testing/concurrent-requests';
 import { createLandlord, createSignedInUser } from '../testing/fixtures';
 
 vi.mock(import('./rate-limits'), async (importOriginal) => ({
@@ -16,12 +16,12 @@ describe('the request rate limit', () => {
     const users = [await createSignedInUser(), await createSignedInUser()];
 
     const outcomeCounts = await Promise.all(
-      users.map(({ tenantClient }) => sendConcurrentRequests(6, () => tenantClient.getUser())),
+      users.map(({ tenantClient }) => countOutcomes(startConcurrently(() => tenantClient.getUser(), 6))),
     );
 
     expect(outcomeCounts).toEqual([
-      { OK: 5, RATE_LIMITED: 1 },
-      { OK: 5, RATE_LIMITED: 1 },
+      { succeeded: 5, RATE_LIMITED: 1 },
+      { succeeded: 5, RATE_LIMITED: 1 },
     ]);
   });
 
@@ -30,13 +30,13 @@ describe('the request rate limit', () => {
 
     const outcomeCounts = await Promise.all(
       landlords.map(({ managementClient }) =>
-        sendConcurrentRequests(9, () => managementClient.getProperty()),
+        countOutcomes(startConcurrently(() => managementClient.getProperty(), 9)),
       ),
     );
 
     expect(outcomeCounts).toEqual([
-      { OK: 8, RATE_LIMITED: 1 },
-      { OK: 8, RATE_LIMITED: 1 },
+      { succeeded: 8, RATE_LIMITED: 1 },
+      { succeeded: 8, RATE_LIMITED: 1 },
     ]);
   });
 });

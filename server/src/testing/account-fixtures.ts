@@ -88,17 +88,6 @@ export async function createAccount(body?: Partial<RegisterBody>) {
   return { email, tokens, tenantClient: createTenantClient(tokens) };
 }
 
-/** Sends `requestCount` requests at once, and counts their outcomes by error code, or `OK`. */
-export async function sendConcurrentRequests(requestCount: number, sendRequest: () => Promise<unknown>) {
-  const results = await Promise.allSettled(Array.from({ length: requestCount }, () => sendRequest()));
-  const outcomeCounts: Record<string, number> = {};
-  for (const result of results) {
-    const outcome = result.status === 'fulfilled' ? 'OK' : result.reason.code;
-    outcomeCounts[outcome] = (outcomeCounts[outcome] ?? 0) + 1;
-  }
-  return outcomeCounts;
-}
-
 /** Resolves once a statement on the test database waits for a row lock. */
 async function waitUntilBlocked() {
   const lockWaitQuery = sql`

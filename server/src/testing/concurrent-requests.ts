@@ -1,8 +1,10 @@
 export const REQUEST_COUNT = 20;
 
-/** Starts `REQUEST_COUNT` calls at once. */
-export function startConcurrently<Result>(sendRequest: (index: number) => Promise<Result>) {
-  return Array.from({ length: REQUEST_COUNT }, (_, index) => sendRequest(index));
+export function startConcurrently<Result>(
+  sendRequest: (index: number) => Promise<Result>,
+  requestCount = REQUEST_COUNT,
+) {
+  return Array.from({ length: requestCount }, (_, index) => sendRequest(index));
 }
 
 /** Counts requests by error code, or under `succeeded`. */

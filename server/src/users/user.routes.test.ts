@@ -1,7 +1,7 @@
 import type { ManagementClient } from '@hongdee/dev/clients/management-client';
 import { describe, expect, it } from 'vitest';
 
-import { sendConcurrentRequests } from '../testing/account-fixtures';
+import { countOutcomes, startConcurrently } from '../testing/concurrent-requests';
 import {
   createApprovedTenant,
   createPendingTenant,
@@ -182,7 +182,7 @@ describe('POST /me/deletion', () => {
   it('records one event for 20 concurrent requests', async () => {
     const { tenantClient, managementClient, tenancyId } = await createApprovedTenant();
 
-    await sendConcurrentRequests(20, () => tenantClient.post('/me/deletion'));
+    await countOutcomes(startConcurrently(() => tenantClient.post('/me/deletion')));
 
     expect(await listLaterEvents(managementClient)).toMatchObject([
       { type: 'deletion_requested', resourceId: tenancyId },
@@ -211,7 +211,7 @@ describe('DELETE /me/deletion', () => {
     const { tenantClient, managementClient, tenancyId } = await createApprovedTenant();
     await tenantClient.post('/me/deletion');
 
-    await sendConcurrentRequests(20, () => tenantClient.delete('/me/deletion'));
+    await countOutcomes(startConcurrently(() => tenantClient.delete('/me/deletion')));
 
     expect(await listLaterEvents(managementClient)).toMatchObject([
       { type: 'deletion_requested' },
