@@ -19,8 +19,11 @@ export async function findReadTimes(
 }
 
 /** Keeps the existing `readAt` if the user has already read the announcement. */
-export async function insertAnnouncementRead(database: Database, read: AnnouncementReadTable): Promise<void> {
-  await database.insertInto('announcement_reads').ignore().values(read).execute();
+export async function insertAnnouncementRead(
+  transaction: Database,
+  read: AnnouncementReadTable,
+): Promise<void> {
+  await transaction.insertInto('announcement_reads').ignore().values(read).execute();
 }
 
 export async function deleteAnnouncementReads(transaction: Database, announcementId: string): Promise<void> {

@@ -134,7 +134,9 @@ export async function markAnnouncementRead(
 ): Promise<AnnouncementResult> {
   const { userId } = tenancy;
   const announcement = await getAnnouncement(database, tenancy, announcementId);
-  await insertAnnouncementRead(database, { announcementId, userId, readAt: clock.now() });
+  await runTransaction(database, (transaction) =>
+    insertAnnouncementRead(transaction, { announcementId, userId, readAt: clock.now() }),
+  );
   const readTimes = await findReadTimes(database, userId, [announcementId]);
   return { ...announcement, readAt: readTimes.get(announcementId) ?? null };
 }

@@ -108,6 +108,23 @@ describe('POST /management/lease-documents', () => {
     expect(response).toMatchObject({ status: 200, data: { status: 'expired' } });
   });
 
+  it("refuses the id of another tenancy's document", async () => {
+    const { managementClient, landlord, document } = await createIssuedDocument();
+    const { tenancyId } = await createApprovedTenant({ landlord, roomNumber: '205' });
+
+    const request = managementClient.createLeaseDocument({ ...TEST_RENEWAL, id: document.id, tenancyId });
+
+    await expect(request).rejects.toMatchObject({ code: 'ID_CONFLICT' });
+  });
+
+  it('refuses the id of a document of another kind', async () => {
+    const { managementClient, tenancyId, document } = await createIssuedDocument();
+
+    const request = managementClient.createLeaseDocument({ id: document.id, tenancyId, kind: 'move_out' });
+
+    await expect(request).rejects.toMatchObject({ code: 'ID_CONFLICT' });
+  });
+
   it('returns 200 with deletedAt for the id of a deleted document', async () => {
     const { managementClient, tenancyId, document } = await createIssuedDocument();
     await managementClient.deleteLeaseDocument(document.id);

@@ -95,7 +95,10 @@ export function issueLeaseDocument(
 ): Promise<CreationResult<LeaseDocumentResult>> {
   return createOnce({
     clientId: input.id,
-    find: (id) => findLeaseDocument(context.database, owner, id, context.clock.now()),
+    find: async (id) => {
+      const document = await findLeaseDocument(context.database, owner, id, context.clock.now());
+      return document?.tenancyId === input.tenancyId && document.kind === input.kind ? document : undefined;
+    },
     create: (id) => createLeaseDocument(context, owner, input, id),
   });
 }

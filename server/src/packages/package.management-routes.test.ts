@@ -109,6 +109,15 @@ describe('POST /management/packages', () => {
 
     await expect(managementClient.createPackage({ tenancyId })).rejects.toMatchObject({ status: 404 });
   });
+
+  it("refuses the id of another tenancy's package", async () => {
+    const { managementClient, landlord, packageId } = await createWaitingPackage();
+    const { tenancyId } = await createApprovedTenant({ landlord, roomNumber: '205' });
+
+    const request = managementClient.createPackage({ id: packageId, tenancyId });
+
+    await expect(request).rejects.toMatchObject({ code: 'ID_CONFLICT' });
+  });
 });
 
 describe('GET /management/packages and /management/packages/:id', () => {

@@ -23,7 +23,10 @@ export function createPackage(
 
   return createOnce({
     clientId: input.id,
-    find: (id) => findPackage(database, owner, id),
+    find: async (id) => {
+      const packageRow = await findPackage(database, owner, id);
+      return packageRow?.tenancyId === tenancyId ? packageRow : undefined;
+    },
     create: (id) =>
       runTransaction(database, async (transaction) => {
         const { userId, propertyId } = await lockApprovedTenancy(transaction, owner, tenancyId);

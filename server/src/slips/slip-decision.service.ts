@@ -8,7 +8,7 @@ import { updateBill } from '../bills/bill.repository';
 import { payBill } from '../bills/payment.service';
 import type { ServerContext } from '../context';
 import { getSlip, updateSlip } from './slip.repository';
-import type { Owner } from '../database/owner';
+import type { Owner, PropertyOwner } from '../database/owner';
 import type { SlipTable } from '../database/tables/bills';
 import { recordEvent } from '../events/event.repository';
 import { ApiError } from '../http/api-error';
@@ -43,7 +43,11 @@ async function markSlipRejected(
   if (!hasOtherSubmittedSlip) await updateBill(transaction, bill.id, { status: 'unpaid' });
 }
 
-export function acceptSlip(context: ServerContext, owner: Owner, slipId: string): Promise<SlipResult> {
+export function acceptSlip(
+  context: ServerContext,
+  owner: PropertyOwner,
+  slipId: string,
+): Promise<SlipResult> {
   return changeSlip(context, owner, slipId, async (change, slip) => {
     if (slip.state === 'accepted') return;
     assertSubmitted(slip);
@@ -53,7 +57,7 @@ export function acceptSlip(context: ServerContext, owner: Owner, slipId: string)
 
 export function rejectSlip(
   context: ServerContext,
-  owner: Owner,
+  owner: PropertyOwner,
   slipId: string,
   { reason, receivedAmount }: RejectSlipInput,
 ): Promise<SlipResult> {
@@ -67,7 +71,7 @@ export function rejectSlip(
 
 export function correctReceivedAmount(
   context: ServerContext,
-  owner: Owner,
+  owner: PropertyOwner,
   slipId: string,
   receivedAmount: string | null,
 ): Promise<SlipResult> {

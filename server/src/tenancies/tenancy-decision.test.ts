@@ -52,6 +52,15 @@ describe('POST /management/tenancies/:id/approve', () => {
     expect(await managementClient.getTenancy(tenancyId)).toMatchObject({ status: 'pending' });
   });
 
+  it('refuses a field that it would ignore', async () => {
+    const { managementClient, tenancyId } = await createPendingTenant();
+    const room = await managementClient.createRoom({ number: '205' });
+
+    const request = managementClient.post(`/tenancies/${tenancyId}/approve`, { roomId: room.id });
+
+    await expect(request).rejects.toMatchObject({ code: 'VALIDATION_FAILED' });
+  });
+
   it('refuses a cancelled request', async () => {
     const { tenantClient, managementClient, tenancyId } = await createPendingTenant();
     await tenantClient.cancelTenancy(tenancyId);

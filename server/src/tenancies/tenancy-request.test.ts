@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { runDuringWrite } from '../testing/account-fixtures';
 import {
   createApprovedTenant,
   createLandlord,
@@ -8,6 +9,7 @@ import {
   createSignedInUser,
 } from '../testing/fixtures';
 import { clock } from '../testing/test-server';
+import { deleteUser } from '../users/user.repository';
 
 describe('POST /tenancy-requests', () => {
   it('creates a pending request', async () => {
@@ -31,6 +33,41 @@ describe('POST /tenancy-requests', () => {
     const response = await tenantClient.sendRequest({ method: 'POST', url: '/tenancy-requests', data });
 
     expect(response).toMatchObject({ status: 200, data: { id: tenancyId, status: 'approved' } });
+  });
+
+  it('refuses the id of a request for another room', async () => {
+    const { tenantClient, managementClient, landlord, tenancyId } = await createPendingTenant();
+    const room = await managementClient.createRoom({ number: '205' });
+    const body = { id: tenancyId, propertyCode: landlord.propertyCode, roomId: room.id };
+
+    await expect(tenantClient.requestTenancy(body)).rejects.toMatchObject({ code: 'ID_CONFLICT' });
+  });
+
+  it('refuses a user whose account is deleted during the request', async () => {
+    const { managementClient, propertyCode } = await createLandlord();
+    const room = await managementClient.createRoom({ number: '204' });
+    const { tenantClient, userId } = await createSignedInUser();
+
+    const request = runDuringWrite(
+      (transaction) => deleteUser(transaction, userId),
+      () => tenantClient.requestTenancy({ propertyCode, roomId: room.id }),
+    );
+
+    await expect(request).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
+  });
+
+  it('tells the new landlord of a deletion that the user requested earlier', async () => {
+    const { managementClient, propertyCode } = await createLandlord();
+    const room = await managementClient.createRoom({ number: '204' });
+    const { tenantClient } = await createSignedInUser();
+    await tenantClient.post('/me/deletion');
+
+    const tenancy = await tenantClient.requestTenancy({ propertyCode, roomId: room.id });
+
+    expect((await managementClient.listEvents()).items).toMatchObject([
+      { type: 'tenancy_requested' },
+      { type: 'deletion_requested', resourceId: tenancy.id },
+    ]);
   });
 
   it.each([

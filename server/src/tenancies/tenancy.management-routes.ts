@@ -1,4 +1,4 @@
-import { createPageSchema, idParamsSchema } from '@hongdee/contract/schemas/common';
+import { createPageSchema, emptyBodySchema, idParamsSchema } from '@hongdee/contract/schemas/common';
 import {
   endTenancySchema,
   managedTenancySchema,
@@ -41,6 +41,7 @@ export function registerTenancyManagementRoutes(app: AppInstance, context: Serve
       schema: {
         summary: "Approve a request, and reject the room's other requests",
         params: idParamsSchema,
+        body: emptyBodySchema,
         response: { 200: managedTenancySchema },
       },
     },

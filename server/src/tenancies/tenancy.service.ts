@@ -1,3 +1,4 @@
+import type { EventType } from '@hongdee/contract/schemas/event';
 import type { RequestTenancyInput, TenancyResult } from '@hongdee/contract/schemas/tenancy';
 
 import { buildApprovalNotification, buildRejectionNotification } from './tenancy.notifications';
@@ -24,6 +25,7 @@ import { ApiError, requireFound } from '../http/api-error';
 import { createNotifications } from '../notifications/notify';
 import { lookUpProperty } from '../properties/property.service';
 import { getRoom, lockRoom, updateRoom } from '../rooms/room.repository';
+import { lockUser, requireUser } from '../users/user.repository';
 
 function assertStatus(
   { id, status }: Pick<TenancyRow, 'id' | 'status'>,
@@ -45,18 +47,35 @@ export async function lockApprovedTenancy(
   return { tenancyId, userId: tenancy.userId, propertyId: tenancy.propertyId };
 }
 
-/** Locks the room and then the tenancy, runs `change`, and returns the tenancy's new state. */
-export function changeTenancy(
+/** Serializes the changes of a tenancy's status, and returns its state under the locks. */
+export async function lockRoomAndTenancy(
+  transaction: Database,
+  { id, userId, roomId }: TenancyResult,
+): Promise<TenancyResult> {
+  await lockRoom(transaction, roomId);
+  await lockTenancy(transaction, { userId }, id);
+  return getTenancy(transaction, { userId }, id);
+}
+
+export function recordTenancyEvent(
+  transaction: Database,
+  { id, property }: { id: string; property: { id: string } },
+  type: EventType,
+  createdAt: Date,
+): Promise<void> {
+  return recordEvent(transaction, { propertyId: property.id, type, resourceId: id, createdAt });
+}
+
+/** Runs `change` under the locks of `lockRoomAndTenancy`, and returns the tenancy's new state. */
+function changeTenancy(
   database: Database,
   owner: Owner,
   tenancyId: string,
   change: (transaction: Database, tenancy: TenancyResult) => Promise<void>,
 ): Promise<TenancyResult> {
   return runTransaction(database, async (transaction) => {
-    const { roomId } = await getTenancy(transaction, owner, tenancyId);
-    await lockRoom(transaction, roomId);
-    await lockTenancy(transaction, owner, tenancyId);
-    await change(transaction, await getTenancy(transaction, owner, tenancyId));
+    const tenancy = await getTenancy(transaction, owner, tenancyId);
+    await change(transaction, await lockRoomAndTenancy(transaction, tenancy));
     return getTenancy(transaction, owner, tenancyId);
   });
 }
@@ -67,16 +86,18 @@ async function createTenancyRequest(
   input: RequestTenancyInput,
   id: string,
 ): Promise<void> {
-  const { id: propertyId } = await lookUpProperty(context, userId, input.propertyCode);
-  const room = await getRoom(context.database, { propertyId }, input.roomId);
+  const property = await lookUpProperty(context, userId, input.propertyCode);
+  const room = await getRoom(context.database, { propertyId: property.id }, input.roomId);
   const now = context.clock.now();
 
   await runTransaction(context.database, async (transaction) => {
+    // The lock keeps a concurrent account deletion from leaving a pending tenancy with no user.
+    const user = requireUser(await lockUser(transaction, userId));
     await lockRoom(transaction, room.id);
     await insertTenancy(transaction, {
       id,
       userId,
-      propertyId,
+      propertyId: property.id,
       roomId: room.id,
       status: 'pending',
       requestedAt: now,
@@ -84,7 +105,10 @@ async function createTenancyRequest(
     const approvedTenancies = await listRoomTenancies(transaction, room.id, 'approved');
     if (approvedTenancies.length > 0)
       throw new ApiError('ROOM_UNAVAILABLE', `Room ${room.id} has an approved tenancy.`);
-    await recordEvent(transaction, { propertyId, type: 'tenancy_requested', resourceId: id, createdAt: now });
+
+    const tenancy = { id, property };
+    await recordTenancyEvent(transaction, tenancy, 'tenancy_requested', now);
+    if (user.deletionRequestedAt) await recordTenancyEvent(transaction, tenancy, 'deletion_requested', now);
   });
 }
 
@@ -95,9 +119,22 @@ export function requestTenancy(
 ): Promise<CreationResult<TenancyResult>> {
   return createOnce({
     clientId: input.id,
-    find: (id) => findTenancy(context.database, session, id),
+    find: async (id) => {
+      const tenancy = await findTenancy(context.database, session, id);
+      return tenancy?.roomId === input.roomId ? tenancy : undefined;
+    },
     create: (id) => createTenancyRequest(context, session.userId, input, id),
   });
+}
+
+/** The caller holds the locks of `lockRoomAndTenancy`. */
+export async function markTenancyCancelled(
+  transaction: Database,
+  tenancy: TenancyResult,
+  now: Date,
+): Promise<void> {
+  await updateTenancy(transaction, tenancy.id, { status: 'cancelled', decidedAt: now });
+  await recordTenancyEvent(transaction, tenancy, 'tenancy_cancelled', now);
 }
 
 export function cancelTenancy(
@@ -109,20 +146,14 @@ export function cancelTenancy(
   return changeTenancy(database, owner, tenancyId, async (transaction, tenancy) => {
     if (tenancy.status === 'cancelled') return;
     assertStatus(tenancy, 'pending');
-    await updateTenancy(transaction, tenancyId, { status: 'cancelled', decidedAt: now });
-    await recordEvent(transaction, {
-      propertyId: tenancy.property.id,
-      type: 'tenancy_cancelled',
-      resourceId: tenancyId,
-      createdAt: now,
-    });
+    await markTenancyCancelled(transaction, tenancy, now);
   });
 }
 
 /** Also rejects the room's other pending requests. */
 export function approveTenancy(
   { database, clock }: ServerContext,
-  owner: Owner,
+  owner: PropertyOwner,
   tenancyId: string,
 ): Promise<TenancyResult> {
   const now = clock.now();
@@ -143,7 +174,7 @@ export function approveTenancy(
 
 export function rejectTenancy(
   { database, clock }: ServerContext,
-  owner: Owner,
+  owner: PropertyOwner,
   tenancyId: string,
   reason: string,
 ): Promise<TenancyResult> {
@@ -156,7 +187,7 @@ export function rejectTenancy(
   });
 }
 
-/** The caller holds the locks of `changeTenancy`. */
+/** The caller holds the locks of `lockRoomAndTenancy`. */
 export async function markTenancyEnded(
   transaction: Database,
   tenancy: TenancyResult,
@@ -168,7 +199,7 @@ export async function markTenancyEnded(
 
 export function endTenancy(
   { database, clock }: ServerContext,
-  owner: Owner,
+  owner: PropertyOwner,
   tenancyId: string,
   { allowUnpaidBills }: { allowUnpaidBills?: boolean },
 ): Promise<TenancyResult> {

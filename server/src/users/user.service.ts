@@ -1,5 +1,3 @@
-import type { EventType } from '@hongdee/contract/schemas/event';
-import type { TenancyResult } from '@hongdee/contract/schemas/tenancy';
 import type { UpdateUserInput, UserResult } from '@hongdee/contract/schemas/user';
 
 import { findUser, lockUser, requireUser, updateUser, type UserRow } from './user.repository';
@@ -7,8 +5,8 @@ import { hasBills } from '../bills/bill.repository';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { runTransaction } from '../database/transaction';
-import { recordEvent } from '../events/event.repository';
 import { findLatestTenancy } from '../tenancies/tenancy.repository';
+import { recordTenancyEvent } from '../tenancies/tenancy.service';
 
 export async function getUser(database: Database, userId: string): Promise<UserResult> {
   const { passwordHash, ...profile } = requireUser(await findUser(database, userId));
@@ -25,20 +23,6 @@ function changeUser(
   return runTransaction(database, async (transaction) => {
     await change(transaction, requireUser(await lockUser(transaction, userId)));
     return getUser(transaction, userId);
-  });
-}
-
-export function recordTenancyEvent(
-  transaction: Database,
-  tenancy: TenancyResult,
-  type: EventType,
-  createdAt: Date,
-): Promise<void> {
-  return recordEvent(transaction, {
-    propertyId: tenancy.property.id,
-    type,
-    resourceId: tenancy.id,
-    createdAt,
   });
 }
 
