@@ -5,8 +5,10 @@ import { describe, expect, it } from 'vitest';
 import { MAX_METER_READING } from '../limits';
 import {
   createNonNegativeDecimalSchema,
+  createTextSchema,
   dateSchema,
   idSchema,
+  mediaKeySchema,
   periodSchema,
   signedAmountInputSchema,
   timestampSchema,
@@ -97,5 +99,27 @@ describe('idSchema', () => {
     expect(idSchema.parse('0190A1B2-C3D4-7E5F-8A9B-0C1D2E3F4A5B')).toBe(
       '0190a1b2-c3d4-7e5f-8a9b-0c1d2e3f4a5b',
     );
+  });
+});
+
+describe('a run of combining marks', () => {
+  const textSchema = createTextSchema(10_000);
+
+  it('may have 1,000 marks', () => {
+    expect(textSchema.safeParse(`ก${'\u0E49'.repeat(1000)}`).success).toBe(true);
+  });
+
+  it.each([
+    ['in a text', textSchema, '\u0E49'],
+    ['in an amount', signedAmountInputSchema, '\u0E49'],
+    ['between zero-width spaces', textSchema, '\u0E49\u200B'],
+  ])('is refused past 1,000 marks %s', (_description, schema, repeatedText) => {
+    expect(getLastMessage(schema, repeatedText.repeat(1001))).toContain('consecutive combining');
+  });
+});
+
+describe('mediaKeySchema', () => {
+  it('refuses a lone surrogate, which a JSON column cannot store', () => {
+    expect(mediaKeySchema.safeParse('repairs/\uD800.jpg').success).toBe(false);
   });
 });

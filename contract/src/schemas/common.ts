@@ -13,7 +13,6 @@ import {
   parseName,
   parsePhone,
   parsePositiveAmount,
-  type ParseResult,
   parseText,
 } from '../input';
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, MAX_REASON_LENGTH } from '../limits';
@@ -36,14 +35,30 @@ function describeInputError({ code, limit }: InputError): string {
   return messages[code];
 }
 
-function unwrapParseResult<Value>(result: ParseResult<Value>, context: z.RefinementCtx): Value {
+const MAX_MARK_RUN_LENGTH = 1000;
+
+/**
+ * NFC normalization takes time quadratic in the length of a run of combining marks. Control characters
+ * do not end a run, because `normalizeText` removes them first.
+ */
+function isSafeToNormalize(input: string): boolean {
+  const markRuns = input.match(/[\p{M}\p{C}]+/gu) ?? [];
+  return markRuns.every((markRun) => markRun.length <= MAX_MARK_RUN_LENGTH);
+}
+
+function parseInput<Value>(input: string, parse: InputParser<Value>, context: z.RefinementCtx): Value {
+  if (!isSafeToNormalize(input)) {
+    context.addIssue(`Must have at most ${MAX_MARK_RUN_LENGTH} consecutive combining or control characters.`);
+    return z.NEVER;
+  }
+  const result = parse(input);
   if (!result.error) return result.value;
   context.addIssue({ code: 'custom', message: describeInputError(result.error) });
   return z.NEVER;
 }
 
 export function createInputSchema<Value>(parse: InputParser<Value>): z.ZodType<Value, string> {
-  return z.string().transform((input, context) => unwrapParseResult(parse(input), context));
+  return z.string().transform((input, context) => parseInput(input, parse, context));
 }
 
 export function createTextSchema(maxLength: number): z.ZodType<string, string> {
@@ -63,7 +78,7 @@ function convertToDecimalText(input: string | number): string {
 function createNumericInputSchema(parse: InputParser): DecimalInputSchema {
   return z
     .union([z.string(), z.number()], 'Must be a decimal number, as a string or a number.')
-    .transform((input, context) => unwrapParseResult(parse(convertToDecimalText(input)), context));
+    .transform((input, context) => parseInput(convertToDecimalText(input), parse, context));
 }
 
 export function createNonNegativeDecimalSchema(format: DecimalFormat): DecimalInputSchema {
@@ -86,7 +101,9 @@ export const amountSchema = z
   .string()
   .meta({ description: 'Baht with two decimal places.', example: '270.00' });
 export const idSchema = z.guid().toLowerCase();
-export const mediaKeySchema = z.string().min(1).max(100);
+export const mediaKeySchema = z
+  .string()
+  .regex(/^[\w./-]{1,100}$/, 'Must be the key that an upload returned.');
 
 const MIN_YEAR = 1990;
 const MAX_YEAR = 2200;
