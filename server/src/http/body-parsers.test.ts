@@ -1,6 +1,7 @@
 import { MAX_JSON_BODY_BYTES } from '@hongdee/contract/limits';
 import { describe, expect, it } from 'vitest';
 
+import { MAX_JSON_DEPTH } from './body-parsers';
 import { createLandlord, createUnpaidBill } from '../testing/fixtures';
 import { app } from '../testing/test-server';
 
@@ -44,9 +45,17 @@ describe('a request body', () => {
     ['is truncated', '{"number": "20'],
     ['is an array', '[]'],
     ['sets a prototype', '{"number":"204","__proto__":{"floor":2}}'],
-    ['nests 50,000 arrays', `{"number":${'['.repeat(50_000)}${']'.repeat(50_000)}}`],
   ])('is invalid when it %s', async (_description, payload) => {
     expect(await postRoom(payload)).toMatchObject({ code: 'VALIDATION_FAILED' });
+  });
+
+  it.each([
+    [MAX_JSON_DEPTH, 'number'],
+    [MAX_JSON_DEPTH + 1, 'body'],
+  ])('with %i levels of nesting has its error at "%s"', async (depth, expectedPath) => {
+    const { fields } = await postRoom(`{"number":${'['.repeat(depth - 1)}${']'.repeat(depth - 1)}}`);
+
+    expect(Object.keys(fields)).toEqual([expectedPath]);
   });
 
   it('is refused as a form', async () => {

@@ -74,6 +74,12 @@ export async function createApprovedTenant(options?: TenantOptions) {
   return tenant;
 }
 
+export async function createFormerTenant(options?: TenantOptions) {
+  const tenant = await createApprovedTenant(options);
+  await tenant.managementClient.endTenancy(tenant.tenancyId);
+  return tenant;
+}
+
 export async function createUnpaidBill(options?: TenantOptions) {
   const tenant = await createApprovedTenant(options);
   const bill = await tenant.managementClient.issueBill({ ...TEST_BILL, tenancyId: tenant.tenancyId });
