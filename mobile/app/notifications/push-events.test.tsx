@@ -60,9 +60,6 @@ describe('a push in the foreground', () => {
 });
 
 describe('a tap on a push', () => {
-  // The automatic cleanup first yields to timers, which would render a pending refetch outside `act`.
-  afterEach(() => screen.unmountAsync());
-
   it.each<[NotificationType, string, string, object | undefined]>([
     ['bill_issued', 'BillDetail', '/bills', { billId: BILL_ID }],
     ['bill_updated', 'BillDetail', '/bills', { billId: BILL_ID }],
