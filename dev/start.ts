@@ -18,7 +18,7 @@ const DATABASE_NAME = 'hongdee_dev';
 const MEDIA_DIRECTORY = path.join(import.meta.dirname, '.data', 'media');
 
 function printEmail({ to, subject, text }: EmailMessage): void {
-  console.log(`\nE-mail to ${to}: ${subject}\n${text.replace(/^\n?/gm, '  ')}\n`);
+  console.log(`\nE-mail to ${to}: ${subject}${text.replace(/^|\n+/g, '\n  ')}\n`);
 }
 
 async function main({ reset }: { reset?: boolean }): Promise<void> {

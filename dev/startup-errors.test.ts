@@ -5,8 +5,8 @@ import { promisify } from 'node:util';
 
 import { expect, it, onTestFinished } from 'vitest';
 
-async function startListener() {
-  const listener = createServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
+async function startListener(handleSocket = (socket) => socket.destroy()) {
+  const listener = createServer(handleSocket).listen(0, '127.0.0.1');
   await once(listener, 'listening');
   onTestFinished(() => void listener.close());
   return { listener, port: String(listener.address().port) };
@@ -44,6 +44,18 @@ it('names the address and DATABASE_URL when MySQL does not answer', async () => 
     stderr: expect.stringMatching(
       new RegExp(`^Cannot connect to MySQL at 127.0.0.1:${port} .*DATABASE_URL.*\n$`),
     ),
+  });
+});
+
+it('says that MySQL refused the login, without printing the password', async () => {
+  // A MySQL error packet with code 1045, ER_ACCESS_DENIED_ERROR.
+  const { port } = await startListener((socket) => socket.end(Buffer.from('04000000ff15042e', 'hex')));
+
+  await expect(
+    runScript(['start.ts'], { DATABASE_URL: `mysql://root:secret@127.0.0.1:${port}` }),
+  ).rejects.toMatchObject({
+    code: 1,
+    stderr: `MySQL at 127.0.0.1:${port} refused the login of user "root". Set DATABASE_URL=mysql://user:password@host:port.\n`,
   });
 });
 

@@ -1,5 +1,5 @@
 import { lazy, type ReactElement, Suspense } from 'react';
-import { Platform } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
 
 // Imported on demand, because a native module throws when a browser evaluates it.
 const PlatformApp = lazy(() =>
@@ -8,7 +8,7 @@ const PlatformApp = lazy(() =>
 
 export function DevRoot(): ReactElement {
   return (
-    <Suspense>
+    <Suspense fallback={<ActivityIndicator size="large" style={StyleSheet.absoluteFill} />}>
       <PlatformApp />
     </Suspense>
   );
