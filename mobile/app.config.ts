@@ -27,7 +27,7 @@ const RELEASE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
   // Firebase's Swift packages need dynamic frameworks.
   ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
   // Mods run in reverse order, so this one reports a missing variable before a Firebase plugin fails.
-  './plugins/with-release-checks',
+  './plugins/with-release-variables',
 ];
 
 const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
@@ -48,7 +48,6 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    googleServicesFile: isDevelopmentBuild ? undefined : process.env.GOOGLE_SERVICE_INFO_PLIST,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       ...ENGLISH_IOS_TEXTS,
@@ -58,7 +57,6 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    googleServicesFile: isDevelopmentBuild ? undefined : process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       backgroundColor: BRAND_COLOR,
       foregroundImage: './assets/adaptive-icon.png',

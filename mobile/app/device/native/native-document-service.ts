@@ -49,7 +49,7 @@ function findUnusedFileName(directory: Directory, { name, extension }: File): st
 
   let fileName = name;
   for (let copyNumber = 1; new File(directory, fileName).exists; copyNumber += 1) {
-    fileName = `${name.slice(0, -extension.length)} (${copyNumber})${extension}`;
+    fileName = `${name.slice(0, -extension.length)}(${copyNumber})${extension}`;
   }
   return fileName;
 }
