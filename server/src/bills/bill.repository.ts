@@ -8,6 +8,7 @@ import { listBillLines } from './bill-line.repository';
 import { calculateAmountDue, getBillStatus } from './bill-rules';
 import type { Database } from '../database/connection';
 import { isDuplicateKeyError } from '../database/errors';
+import { groupRows } from '../database/group-rows';
 import { filterByOwner, type Owner } from '../database/owner';
 import { selectPage, type SortOrder } from '../database/pagination';
 import type { BillTable } from '../database/tables/bills';
@@ -48,13 +49,13 @@ async function loadBillDetails(database: Database, rows: BillRow[], now: Date): 
   if (rows.length === 0) return [];
 
   const billIds = rows.map((row) => row.id);
-  const allLines = await listBillLines(database, billIds);
-  const allSlips = await listBillSlips(database, billIds);
-  const receipts = await listActiveReceipts(database, billIds);
+  const linesByBill = groupRows(await listBillLines(database, billIds), 'billId');
+  const slipsByBill = groupRows(await listBillSlips(database, billIds), 'billId');
+  const receiptsByBill = groupRows(await listActiveReceipts(database, billIds), 'billId');
   const currentDate = getBangkokDate(now);
 
   return rows.map(({ tenancyStatus, bankName, bankAccountName, bankAccountNo, promptPay, ...bill }) => {
-    const slips = allSlips.filter((slip) => slip.billId === bill.id);
+    const slips = slipsByBill.get(bill.id) ?? [];
     return {
       ...bill,
       isFinal: Boolean(bill.isFinal),
@@ -63,9 +64,9 @@ async function loadBillDetails(database: Database, rows: BillRow[], now: Date): 
       isReadOnly: tenancyStatus !== 'approved',
       bankAccount: { bankName, bankAccountName, bankAccountNo },
       hasPromptPay: promptPay !== null,
-      lines: allLines.filter((line) => line.billId === bill.id),
+      lines: linesByBill.get(bill.id) ?? [],
       slips,
-      receipt: receipts.find((receipt) => receipt.billId === bill.id) ?? null,
+      receipt: receiptsByBill.get(bill.id)?.[0] ?? null,
     };
   });
 }

@@ -4,6 +4,7 @@ import { claimReminders, listBillsToRemind } from './reminder.repository';
 import { calculateAmountDue } from '../bills/bill-rules';
 import { buildReminderNotification } from '../bills/bill.notifications';
 import type { ServerContext } from '../context';
+import { groupRows } from '../database/group-rows';
 import { runTransaction } from '../database/transaction';
 import { createNotifications } from '../notifications/notify';
 import { listBillSlips } from '../slips/slip.repository';
@@ -20,9 +21,9 @@ function createReminders(
 ): Promise<void> {
   return runTransaction(database, async (transaction) => {
     const bills = await claimReminders(transaction, billIds, windowStart);
-    const allSlips = await listBillSlips(transaction, billIds);
+    const slipsByBill = groupRows(await listBillSlips(transaction, billIds), 'billId');
     const notifications = bills.map((bill) => {
-      const slips = allSlips.filter((slip) => slip.billId === bill.id);
+      const slips = slipsByBill.get(bill.id) ?? [];
       return buildReminderNotification({ ...bill, amountDue: calculateAmountDue(bill, slips) });
     });
     await createNotifications(transaction, notifications, clock.now());

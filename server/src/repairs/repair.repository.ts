@@ -4,6 +4,7 @@ import type { Insertable, Selectable } from 'kysely';
 import { z } from 'zod';
 
 import type { Database } from '../database/connection';
+import { groupRows } from '../database/group-rows';
 import { filterByOwner, type Owner } from '../database/owner';
 import { selectPage, type SortOrder } from '../database/pagination';
 import type { RepairTable, RepairUpdateTable } from '../database/tables/repairs';
@@ -50,10 +51,8 @@ async function loadRepairDetails(database: Database, rows: RepairRow[]): Promise
     .orderBy('repairId')
     .orderBy('position')
     .execute();
-  return rows.map((row) => {
-    const updates = allUpdates.filter((update) => update.repairId === row.id);
-    return buildRepair(row, updates);
-  });
+  const updatesByRepair = groupRows(allUpdates, 'repairId');
+  return rows.map((row) => buildRepair(row, updatesByRepair.get(row.id) ?? []));
 }
 
 export function findRepair(
