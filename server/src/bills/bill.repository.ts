@@ -54,19 +54,32 @@ async function loadBillDetails(database: Database, rows: BillRow[], now: Date): 
   const receiptsByBill = groupRows(await listActiveReceipts(database, billIds), 'billId');
   const currentDate = getBangkokDate(now);
 
-  return rows.map(({ tenancyStatus, bankName, bankAccountName, bankAccountNo, promptPay, ...bill }) => {
-    const slips = slipsByBill.get(bill.id) ?? [];
+  // Lists each field, because spreading `row` took 5% of the CPU time of GET /bills.
+  return rows.map((row) => {
+    const { id, bankName, bankAccountName, bankAccountNo } = row;
+    const slips = slipsByBill.get(id) ?? [];
     return {
-      ...bill,
-      isFinal: Boolean(bill.isFinal),
-      status: getBillStatus(bill, currentDate),
-      amountDue: calculateAmountDue(bill, slips),
-      isReadOnly: tenancyStatus !== 'approved',
+      id,
+      tenancyId: row.tenancyId,
+      userId: row.userId,
+      propertyId: row.propertyId,
+      period: row.period,
+      isFinal: Boolean(row.isFinal),
+      issuedAt: row.issuedAt,
+      dueDate: row.dueDate,
+      total: row.total,
+      amountDue: calculateAmountDue(row, slips),
+      status: getBillStatus(row, currentDate),
+      paidAt: row.paidAt,
+      deletedAt: row.deletedAt,
+      isReadOnly: row.tenancyStatus !== 'approved',
+      roomNumber: row.roomNumber,
+      propertyName: row.propertyName,
       bankAccount: { bankName, bankAccountName, bankAccountNo },
-      hasPromptPay: promptPay !== null,
-      lines: linesByBill.get(bill.id) ?? [],
+      hasPromptPay: row.promptPay !== null,
+      lines: linesByBill.get(id) ?? [],
       slips,
-      receipt: receiptsByBill.get(bill.id)?.[0] ?? null,
+      receipt: receiptsByBill.get(id)?.[0] ?? null,
     };
   });
 }
