@@ -19,8 +19,8 @@ import {
   NEXT_KEY_PROPS,
   PHONE_FIELD_PROPS,
 } from './field-props';
-import { SubmitButton } from './SubmitButton';
-import { useFormSubmit } from './useFormSubmit';
+import { SubmitButton } from '@/app/components/SubmitButton';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 interface RegisterValues {
   email: string;

@@ -13,8 +13,8 @@ import { useParsedForm } from '@/hooks/useParsedForm';
 
 import { useAuthNavigation } from './auth-routes';
 import { CURRENT_PASSWORD_FIELD_PROPS, EMAIL_FIELD_PROPS, NEXT_KEY_PROPS } from './field-props';
-import { SubmitButton } from './SubmitButton';
-import { useFormSubmit } from './useFormSubmit';
+import { SubmitButton } from '@/app/components/SubmitButton';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useSignIn } from './useSignIn';
 
 type SignInFormState = UseFormReturn<LoginBody, unknown, LoginBody>;

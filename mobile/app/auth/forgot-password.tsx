@@ -12,8 +12,8 @@ import { useParsedForm } from '@/hooks/useParsedForm';
 
 import type { AuthScreenProps } from './auth-routes';
 import { EMAIL_FIELD_PROPS } from './field-props';
-import { SubmitButton } from './SubmitButton';
-import { useFormSubmit } from './useFormSubmit';
+import { SubmitButton } from '@/app/components/SubmitButton';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 export function ForgotPasswordScreen({ route, navigation }: AuthScreenProps<'ForgotPassword'>): ReactElement {
   const { t } = useTranslation();

@@ -17,8 +17,8 @@ import { useParsedForm } from '@/hooks/useParsedForm';
 import type { AuthScreenProps } from './auth-routes';
 import { NEW_PASSWORD_FIELD_PROPS } from './field-props';
 import { ResendButton } from './ResendButton';
-import { SubmitButton } from './SubmitButton';
-import { useFormSubmit } from './useFormSubmit';
+import { SubmitButton } from '@/app/components/SubmitButton';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useSignIn } from './useSignIn';
 
 export function ResetPasswordScreen({ route, navigation }: AuthScreenProps<'ResetPassword'>): ReactElement {

@@ -20,8 +20,8 @@ import { useParsedForm } from '@/hooks/useParsedForm';
 
 import { type CredentialsMode, useAuthNavigation } from './auth-routes';
 import { ResendButton } from './ResendButton';
-import { SubmitButton } from './SubmitButton';
-import { useFormSubmit } from './useFormSubmit';
+import { SubmitButton } from '@/app/components/SubmitButton';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useSignIn } from './useSignIn';
 
 function VerificationForm({ registration }: { registration: PendingRegistration }): ReactElement {

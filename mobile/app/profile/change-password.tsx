@@ -9,8 +9,8 @@ import {
   NEW_PASSWORD_FIELD_PROPS,
   NEXT_KEY_PROPS,
 } from '@/app/auth/field-props';
-import { SubmitButton } from '@/app/auth/SubmitButton';
-import { useFormSubmit } from '@/app/auth/useFormSubmit';
+import { SubmitButton } from '@/app/components/SubmitButton';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { Banner } from '@/app/components/Banner';
 import { DiscardGuard } from '@/app/components/DiscardGuard';
 import { Screen } from '@/app/components/Screen';

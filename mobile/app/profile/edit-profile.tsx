@@ -4,8 +4,8 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { NAME_FIELD_PROPS, NEXT_KEY_PROPS, PHONE_FIELD_PROPS } from '@/app/auth/field-props';
-import { SubmitButton } from '@/app/auth/SubmitButton';
-import { useFormSubmit } from '@/app/auth/useFormSubmit';
+import { SubmitButton } from '@/app/components/SubmitButton';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { DiscardGuard } from '@/app/components/DiscardGuard';
 import { Screen } from '@/app/components/Screen';
 import { ScrollBody } from '@/app/components/ScrollBody';

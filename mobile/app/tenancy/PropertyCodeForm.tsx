@@ -3,8 +3,8 @@ import { PROPERTY_CODE_LENGTH } from '@hongdee/contract/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SubmitButton } from '@/app/auth/SubmitButton';
-import { useFormSubmit } from '@/app/auth/useFormSubmit';
+import { SubmitButton } from '@/app/components/SubmitButton';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { Banner } from '@/app/components/Banner';
 import { Card } from '@/app/components/Card';
 import { CodeField } from '@/app/components/CodeField';
@@ -13,6 +13,7 @@ import { ListRow } from '@/app/components/ListRow';
 import { ScrollBody } from '@/app/components/ScrollBody';
 import { useTenantNavigation } from '@/app/navigation/routes';
 import { useUser, useUserQuery } from '@/app/queries/useUser';
+import { RefusalBanners } from '@/app/uploads/RefusalBanners';
 import { useParsedForm } from '@/hooks/useParsedForm';
 
 import { useLookUpProperty } from './useProperty';
@@ -45,6 +46,7 @@ export function PropertyCodeForm({ onFound }: { onFound: (propertyCode: string) 
       query={userQuery}
       footer={<SubmitButton label={t('tenancy.findProperty')} action={submission} />}
     >
+      <RefusalBanners />
       {tenancy?.status === 'ended' && (
         <Banner
           tone="info"

@@ -28,7 +28,7 @@ export function RefusalBanners({ filter = () => true }: RefusalBannersProps): Re
         <Banner
           tone="danger"
           icon="alert-circle"
-          message={t('notifications.uploadsLost')}
+          message={t('uploads.queueUnreadable')}
           action={{
             label: t('common.dismiss'),
             onPress: () => uploadQueue.store.saveChanges(() => ({ hasLostItems: false })),

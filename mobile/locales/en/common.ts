@@ -58,6 +58,8 @@ export const uploads = {
   },
   removeMessage: 'The app will stop trying to send it to the office.',
   removeConfirm: 'Yes, remove it',
+  queueUnreadable:
+    'Slips or repairs that were waiting to be sent could not be read. Check them, and send any missing one again.',
   slipRefused: 'Your slip for {{period}} was not sent',
   repairRefused: 'Your repair request was not sent: {{description}}',
 };

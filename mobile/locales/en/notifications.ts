@@ -15,6 +15,4 @@ export const notifications = {
   deniedTitle: 'Notifications are off',
   deniedMessage: 'Turn them on so you do not miss a bill.',
   openSettings: 'Open settings',
-  uploadsLost:
-    'Slips or repairs that were waiting to be sent could not be read. Check them, and send any missing one again.',
 };

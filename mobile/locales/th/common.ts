@@ -60,6 +60,7 @@ export const uploads: typeof en.uploads = {
   },
   removeMessage: 'แอปจะไม่ส่งรายการนี้ให้หอพักอีก',
   removeConfirm: 'ยืนยันการลบ',
+  queueUnreadable: 'อ่านข้อมูลสลิปหรือรายการแจ้งซ่อมที่รอส่งไม่ได้ กรุณาตรวจสอบและส่งรายการที่หายไปอีกครั้ง',
   slipRefused: 'ส่งสลิปเดือน{{period}} ไม่สำเร็จ',
   repairRefused: 'ส่งเรื่องแจ้งซ่อมไม่สำเร็จ: {{description}}',
 };

@@ -17,5 +17,4 @@ export const notifications: typeof en.notifications = {
   deniedTitle: 'การแจ้งเตือนปิดอยู่',
   deniedMessage: 'เปิดไว้จะได้ไม่พลาดบิลใหม่',
   openSettings: 'เปิดการตั้งค่า',
-  uploadsLost: 'อ่านข้อมูลสลิปหรือรายการแจ้งซ่อมที่รอส่งไม่ได้ กรุณาตรวจสอบและส่งรายการที่หายไปอีกครั้ง',
 };
