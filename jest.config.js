@@ -2,8 +2,8 @@
 process.env.TZ = 'America/Los_Angeles';
 
 function createProject(platform) {
-  // The caller makes babel-preset-expo compile as Metro does, React Compiler included.
-  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  // The caller makes babel-preset-expo compile as Metro does.
+  const caller = { name: 'metro', bundler: 'jest', platform };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,

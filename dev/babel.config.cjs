@@ -1,1 +1,1 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = require('@hongdee/mobile/babel.config');

@@ -90,7 +90,6 @@ const config: ExpoConfig = {
     ],
     ...(isDevelopmentBuild ? [] : RELEASE_PLUGINS),
   ],
-  experiments: { reactCompiler: true },
 };
 
 export default config;

@@ -1,4 +1,4 @@
-import { moderateScale } from 'react-native-size-matters';
+import { moderateScale, verticalScale } from 'react-native-size-matters';
 
 const SCALE_FACTOR = 0.25;
 
@@ -35,4 +35,6 @@ export const sizes = {
   control: scaleSize(48),
   thumbnail: scaleSize(72),
   illustration: scaleSize(140),
+  /** Follows the screen's height, so that the button below the QR stays in view on a small phone. */
+  paymentQr: Math.round(verticalScale(212)),
 };

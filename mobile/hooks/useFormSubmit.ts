@@ -1,17 +1,18 @@
-import type { FieldPath, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type AppErrorCode, getErrorCode } from '@/app/services/app-error';
-import { type Action, useAction } from '@/hooks/useAction';
+
+import { type Action, useAction } from './useAction';
+import type { Form } from './useForm';
 
 /**
  * The one action that a form's button and return key share. A failure whose code is in `errorFields`
  * appears beside that field; any other is a toast.
  */
-export function useFormSubmit<Inputs extends Record<string, string>, Values>(
-  form: UseFormReturn<Inputs, unknown, Values>,
+export function useFormSubmit<Values>(
+  form: Form<Values>,
   onSubmit: (values: Values) => Promise<void>,
-  errorFields: Partial<Record<AppErrorCode, FieldPath<Inputs>>> = {},
+  errorFields: Partial<Record<AppErrorCode, keyof Values>> = {},
 ): Action {
   const { t } = useTranslation();
 
@@ -19,8 +20,8 @@ export function useFormSubmit<Inputs extends Record<string, string>, Values>(
     const code = getErrorCode(error);
     const fieldName = errorFields[code];
     if (!fieldName) throw error;
-    form.setError(fieldName, { type: code, message: t(`errors.${code}`) }, { shouldFocus: true });
+    form.setError(fieldName, t(`errors.${code}`));
   }
 
-  return useAction(form.handleSubmit((values) => onSubmit(values).catch(showFieldError)));
+  return useAction(() => form.submitForm(onSubmit).catch(showFieldError));
 }

@@ -1,7 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
-
-import { act } from '@testing-library/react-native';
-
 import { buildPage } from './builders';
 import { FakeApi } from './fake-api';
 import { launchApp } from './launch-app';
@@ -10,19 +6,8 @@ import { pressButton, pressText, typeText } from './user-actions';
 
 export const REPAIR_DESCRIPTION = 'The kitchen sink is leaking';
 
-const TAB_TIMER_DELAY_MS = 40;
-
-/** Also waits for the two consecutive timers with which the navigator ends the transition. */
-export async function openTab(title: string) {
-  await pressText(title);
-  await act(async () => {
-    await setTimeout(TAB_TIMER_DELAY_MS);
-    await setTimeout(TAB_TIMER_DELAY_MS);
-  });
-}
-
 export async function openService(title: 'Repairs' | 'Packages' | 'Lease') {
-  await openTab('Services');
+  await pressText('Services');
   await pressText(title);
 }
 

@@ -32,7 +32,15 @@ const frameStyle: CSSProperties = {
 };
 
 export default function BrowserApp(): ReactElement {
-  if (!needsPhoneFrame) return <App dependencies={dependencies} />;
+  if (!needsPhoneFrame) {
+    return (
+      <>
+        {/* The app's fields draw their own focus border. */}
+        <style>{'input, textarea { outline: none; }'}</style>
+        <App dependencies={dependencies} />
+      </>
+    );
+  }
   return (
     <div style={pageStyle}>
       <iframe title="Hongdee" src={location.href} style={frameStyle} />

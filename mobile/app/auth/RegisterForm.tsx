@@ -1,7 +1,6 @@
 import { allowBlank, parseEmail, parseName, parseNewPassword, parsePhone } from '@hongdee/contract/input';
 import { MIN_PASSWORD_LENGTH } from '@hongdee/contract/limits';
 import { type ReactElement, useState } from 'react';
-import { type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardGuard } from '@/app/components/DiscardGuard';
@@ -9,7 +8,7 @@ import { TextField } from '@/app/components/TextField';
 import { useAppRuntime } from '@/app/runtime/runtime-context';
 import { registerAccount } from '@/app/services/auth.service';
 import { useLocale } from '@/hooks/useLocale';
-import { useParsedForm } from '@/hooks/useParsedForm';
+import { type Form, useForm } from '@/hooks/useForm';
 
 import { type CredentialsDraft, useAuthNavigation } from './auth-routes';
 import {
@@ -29,10 +28,8 @@ interface RegisterValues {
   phone: string | null;
 }
 
-type RegisterFormState = UseFormReturn<Record<keyof RegisterValues, string>, unknown, RegisterValues>;
-
-export function useRegisterForm(draft: CredentialsDraft | undefined): RegisterFormState {
-  return useParsedForm(
+export function useRegisterForm(draft: CredentialsDraft | undefined): Form<RegisterValues> {
+  return useForm(
     { email: parseEmail, password: parseNewPassword, displayName: parseName, phone: allowBlank(parsePhone) },
     {
       email: draft?.email ?? '',
@@ -43,13 +40,11 @@ export function useRegisterForm(draft: CredentialsDraft | undefined): RegisterFo
   );
 }
 
-export function RegisterForm({ form }: { form: RegisterFormState }): ReactElement {
-  const { control, setFocus } = form;
+export function RegisterForm({ form }: { form: Form<RegisterValues> }): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const navigation = useAuthNavigation();
   const { publicHttpClient, preferenceStore, clock } = useAppRuntime();
-  const { isDirty } = useFormState({ control });
   const [isRegistered, setIsRegistered] = useState(false);
 
   const submission = useFormSubmit(form, async ({ password, ...profile }) => {
@@ -68,36 +63,36 @@ export function RegisterForm({ form }: { form: RegisterFormState }): ReactElemen
 
   return (
     <>
-      <DiscardGuard hasChanges={isDirty} isSaved={isRegistered} onSaved={openVerification} />
+      <DiscardGuard hasChanges={form.isDirty} isSaved={isRegistered} onSaved={openVerification} />
       <TextField
         {...EMAIL_FIELD_PROPS}
         {...NEXT_KEY_PROPS}
-        control={control}
+        form={form}
         name="email"
         label={t('auth.email')}
-        onSubmitEditing={() => setFocus('password')}
+        onSubmitEditing={() => form.focusField('password')}
       />
       <TextField
         {...NEW_PASSWORD_FIELD_PROPS}
         {...NEXT_KEY_PROPS}
-        control={control}
+        form={form}
         name="password"
         label={t('auth.password')}
         hint={t('auth.passwordHint', { length: MIN_PASSWORD_LENGTH })}
-        onSubmitEditing={() => setFocus('displayName')}
+        onSubmitEditing={() => form.focusField('displayName')}
       />
       <TextField
         {...NAME_FIELD_PROPS}
         {...NEXT_KEY_PROPS}
-        control={control}
+        form={form}
         name="displayName"
         label={t('profile.name')}
         hint={t('profile.nameHint')}
-        onSubmitEditing={() => setFocus('phone')}
+        onSubmitEditing={() => form.focusField('phone')}
       />
       <TextField
         {...PHONE_FIELD_PROPS}
-        control={control}
+        form={form}
         name="phone"
         label={t('profile.optionalPhone')}
         returnKeyType="done"

@@ -1,7 +1,6 @@
 import { parseEmail, parseExistingPassword } from '@hongdee/contract/input';
 import type { LoginBody } from '@hongdee/contract/schemas/auth';
 import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +8,7 @@ import { Button } from '@/app/components/Button';
 import { TextField } from '@/app/components/TextField';
 import { useAppRuntime } from '@/app/runtime/runtime-context';
 import { logIn } from '@/app/services/auth.service';
-import { useParsedForm } from '@/hooks/useParsedForm';
+import { type Form, useForm } from '@/hooks/useForm';
 
 import { useAuthNavigation } from './auth-routes';
 import { CURRENT_PASSWORD_FIELD_PROPS, EMAIL_FIELD_PROPS, NEXT_KEY_PROPS } from './field-props';
@@ -17,13 +16,11 @@ import { SubmitButton } from '@/app/components/SubmitButton';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useSignIn } from './useSignIn';
 
-type SignInFormState = UseFormReturn<LoginBody, unknown, LoginBody>;
-
-export function useSignInForm(): SignInFormState {
-  return useParsedForm({ email: parseEmail, password: parseExistingPassword }, { email: '', password: '' });
+export function useSignInForm(): Form<LoginBody> {
+  return useForm({ email: parseEmail, password: parseExistingPassword }, { email: '', password: '' });
 }
 
-export function SignInForm({ form }: { form: SignInFormState }): ReactElement {
+export function SignInForm({ form }: { form: Form<LoginBody> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAuthNavigation();
   const { publicHttpClient } = useAppRuntime();
@@ -37,15 +34,15 @@ export function SignInForm({ form }: { form: SignInFormState }): ReactElement {
       <TextField
         {...EMAIL_FIELD_PROPS}
         {...NEXT_KEY_PROPS}
-        control={form.control}
+        form={form}
         name="email"
         label={t('auth.email')}
-        onSubmitEditing={() => form.setFocus('password')}
+        onSubmitEditing={() => form.focusField('password')}
       />
       <View>
         <TextField
           {...CURRENT_PASSWORD_FIELD_PROPS}
-          control={form.control}
+          form={form}
           name="password"
           label={t('auth.password')}
           returnKeyType="go"
@@ -55,7 +52,7 @@ export function SignInForm({ form }: { form: SignInFormState }): ReactElement {
           <Button
             variant="link"
             label={t('auth.forgot.title')}
-            onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+            onPress={() => navigation.navigate('ForgotPassword', { email: form.inputs.email })}
           />
         </View>
       </View>

@@ -20,15 +20,15 @@ export function CredentialsScreen({ route, navigation }: AuthScreenProps<'Creden
   const pendingEmail = useStore(preferenceStore, (state) => state.pendingRegistration?.email);
   const signInForm = useSignInForm();
   const registerForm = useRegisterForm(draft);
-  const { setValue: setSignInValue } = signInForm;
+  const { setInput: setSignInInput } = signInForm;
 
   useEffect(() => {
-    if (draft) setSignInValue('email', draft.email);
-  }, [draft, setSignInValue]);
+    if (draft) setSignInInput('email', draft.email);
+  }, [draft, setSignInInput]);
 
   function changeMode(newMode: CredentialsMode): void {
-    if (mode === 'signIn') registerForm.setValue('email', signInForm.getValues('email'));
-    else setSignInValue('email', registerForm.getValues('email'));
+    if (mode === 'signIn') registerForm.setInput('email', signInForm.inputs.email);
+    else setSignInInput('email', registerForm.inputs.email);
     navigation.setParams({ mode: newMode });
   }
 

@@ -8,7 +8,7 @@ import { ScrollBody } from '@/app/components/ScrollBody';
 import { TextField } from '@/app/components/TextField';
 import { useAppRuntime } from '@/app/runtime/runtime-context';
 import { requestResetCode } from '@/app/services/auth.service';
-import { useParsedForm } from '@/hooks/useParsedForm';
+import { useForm } from '@/hooks/useForm';
 
 import type { AuthScreenProps } from './auth-routes';
 import { EMAIL_FIELD_PROPS } from './field-props';
@@ -18,7 +18,7 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 export function ForgotPasswordScreen({ route, navigation }: AuthScreenProps<'ForgotPassword'>): ReactElement {
   const { t } = useTranslation();
   const { publicHttpClient, clock } = useAppRuntime();
-  const form = useParsedForm({ email: parseEmail }, { email: route.params.email });
+  const form = useForm({ email: parseEmail }, { email: route.params.email });
   const submission = useFormSubmit(form, async ({ email }) => {
     await requestResetCode(publicHttpClient, email);
     navigation.navigate('ResetPassword', { email, codeSentAt: clock.now().toISOString() });
@@ -30,7 +30,7 @@ export function ForgotPasswordScreen({ route, navigation }: AuthScreenProps<'For
         <EmptyState illustration="key" title={t('auth.forgot.heading')} message={t('auth.forgot.message')} />
         <TextField
           {...EMAIL_FIELD_PROPS}
-          control={form.control}
+          form={form}
           name="email"
           label={t('auth.email')}
           returnKeyType="send"

@@ -12,7 +12,7 @@ import { showInfoToast, showSuccessToast } from '@/app/components/toast';
 import { reportUnexpectedError } from '@/app/runtime/error-reporting';
 import { useAppRuntime } from '@/app/runtime/runtime-context';
 import { logIn, requestResetCode, resetPassword } from '@/app/services/auth.service';
-import { useParsedForm } from '@/hooks/useParsedForm';
+import { useForm } from '@/hooks/useForm';
 
 import type { AuthScreenProps } from './auth-routes';
 import { NEW_PASSWORD_FIELD_PROPS } from './field-props';
@@ -26,7 +26,7 @@ export function ResetPasswordScreen({ route, navigation }: AuthScreenProps<'Rese
   const { t } = useTranslation();
   const { publicHttpClient, clock, device } = useAppRuntime();
   const signIn = useSignIn();
-  const form = useParsedForm(
+  const form = useForm(
     { resetCode: (input: string) => parseDigitCode(input, RESET_CODE_LENGTH), password: parseNewPassword },
     { resetCode: '', password: '' },
   );
@@ -55,7 +55,7 @@ export function ResetPasswordScreen({ route, navigation }: AuthScreenProps<'Rese
   async function resendCode(): Promise<void> {
     await requestResetCode(publicHttpClient, email);
     navigation.setParams({ codeSentAt: clock.now().toISOString() });
-    form.resetField('resetCode');
+    form.setInput('resetCode', '');
     showSuccessToast(t('auth.codeResent'));
   }
 
@@ -72,17 +72,17 @@ export function ResetPasswordScreen({ route, navigation }: AuthScreenProps<'Rese
           })}
         />
         <CodeField
-          control={form.control}
+          form={form}
           name="resetCode"
           label={t('auth.reset.code')}
           kind="oneTime"
           length={RESET_CODE_LENGTH}
           autoFocus
-          onComplete={() => form.setFocus('password')}
+          onComplete={() => form.focusField('password')}
         />
         <TextField
           {...NEW_PASSWORD_FIELD_PROPS}
-          control={form.control}
+          form={form}
           name="password"
           label={t('auth.newPassword')}
           hint={t('auth.passwordHint', { length: MIN_PASSWORD_LENGTH })}

@@ -16,7 +16,7 @@ import { useAppRuntime } from '@/app/runtime/runtime-context';
 import { getErrorStatus } from '@/app/services/app-error';
 import { resendVerificationCode, verifyRegistration } from '@/app/services/auth.service';
 import type { PendingRegistration } from '@/app/store/preferenceStore';
-import { useParsedForm } from '@/hooks/useParsedForm';
+import { useForm } from '@/hooks/useForm';
 
 import { type CredentialsMode, useAuthNavigation } from './auth-routes';
 import { ResendButton } from './ResendButton';
@@ -30,7 +30,7 @@ function VerificationForm({ registration }: { registration: PendingRegistration 
   const navigation = useAuthNavigation();
   const { publicHttpClient, preferenceStore, clock } = useAppRuntime();
   const signIn = useSignIn();
-  const form = useParsedForm(
+  const form = useForm(
     { code: (input: string) => parseDigitCode(input, VERIFICATION_CODE_LENGTH) },
     { code: '' },
   );
@@ -50,7 +50,7 @@ function VerificationForm({ registration }: { registration: PendingRegistration 
     preferenceStore.setState({
       pendingRegistration: { ...registration, codeSentAt: clock.now().toISOString() },
     });
-    form.resetField('code');
+    form.setInput('code', '');
     showSuccessToast(t('auth.codeResent'));
   }
 
@@ -72,7 +72,7 @@ function VerificationForm({ registration }: { registration: PendingRegistration 
         })}
       />
       <CodeField
-        control={form.control}
+        form={form}
         name="code"
         label={t('auth.verify.code')}
         kind="oneTime"

@@ -10,8 +10,9 @@ import { ListRow } from '@/app/components/ListRow';
 import { PhotoThumbnail } from '@/app/media/PhotoThumbnail';
 import type { Tone } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/layout';
+import { useLocale } from '@/hooks/useLocale';
 
-import { describeLine } from './bill-text';
+import { describeLine, formatLineLabel } from './bill-text';
 
 interface LineIcon {
   icon: IconName;
@@ -32,11 +33,12 @@ export function getLineIcon(line: BillLine): LineIcon {
 
 export function BillLineRow({ line }: { line: BillLine }): ReactElement {
   const { t } = useTranslation();
+  const locale = useLocale();
   return (
     <View>
       <ListRow
         {...getLineIcon(line)}
-        title={line.label}
+        title={formatLineLabel(line, t, locale)}
         details={describeLine(line, t)}
         trailing={<AppText variant="bodyStrong">{formatAmount(line.amount)}</AppText>}
       />

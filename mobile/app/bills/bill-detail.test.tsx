@@ -29,6 +29,12 @@ it('says that the office set the amount of a line with readings but no units', a
   expect(screen.getByText('Amount set by the office')).toBeVisible();
 });
 
+it('names a charge in English before its Thai label', async () => {
+  await openBill(buildBill({ lines: [buildWaterLine({ label: 'ค่าน้ำ' })] }));
+
+  expect(screen.getByText('Water (ค่าน้ำ)')).toBeVisible();
+});
+
 it('shows a discount as a negative amount', async () => {
   await openBill(
     buildBill({ lines: [buildLine(), buildLine({ kind: 'other', label: 'Discount', amount: '-1000.00' })] }),

@@ -11,6 +11,12 @@ export function formatBillTitle(bill: Bill, t: TFunction, locale: Locale): strin
   return t(bill.isFinal ? 'bills.finalTitle' : 'bills.title', { period: formatPeriod(bill.period, locale) });
 }
 
+/** Puts the English name of the charge before a label that the landlord wrote in Thai. */
+export function formatLineLabel({ kind, label }: BillLine, t: TFunction, locale: Locale): string {
+  const needsTranslation = locale === 'en' && kind !== 'other' && /[ก-๛]/.test(label);
+  return needsTranslation ? `${t(`bills.lineKind.${kind}`)} (${label})` : label;
+}
+
 export function formatUnits(units: string, t: TFunction): string {
   return t('bills.units', { count: Number(units), units: formatQuantity(units) });
 }

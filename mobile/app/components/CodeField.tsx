@@ -1,10 +1,10 @@
 import { normalizeCode } from '@hongdee/contract/input';
 import { type ReactElement, useState } from 'react';
-import { type Control, type FieldPath, useController } from 'react-hook-form';
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors, tones } from '@/constants/colors';
 import { radii, scaleSize, spacing } from '@/constants/layout';
+import type { Form } from '@/hooks/useForm';
 
 import { AppText } from './AppText';
 
@@ -20,9 +20,9 @@ const INPUT_PROPS: Record<CodeKind, TextInputProps> = {
   },
 };
 
-interface CodeFieldProps<Inputs extends Record<string, string>, Values> {
-  control: Control<Inputs, unknown, Values>;
-  name: FieldPath<Inputs>;
+interface CodeFieldProps<Values> {
+  form: Form<Values>;
+  name: keyof Values;
   label: string;
   kind: CodeKind;
   length: number;
@@ -31,20 +31,18 @@ interface CodeFieldProps<Inputs extends Record<string, string>, Values> {
   onComplete: () => void;
 }
 
-/** A field of a `useParsedForm` form. One invisible input covers the boxes, so paste and autofill work. */
-export function CodeField<Inputs extends Record<string, string>, Values>({
-  control,
+/** A field of a `useForm` form. One invisible input covers the boxes, so paste and autofill work. */
+export function CodeField<Values>({
+  form,
   name,
   label,
   kind,
   length,
   autoFocus,
   onComplete,
-}: CodeFieldProps<Inputs, Values>): ReactElement {
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
+}: CodeFieldProps<Values>): ReactElement {
+  const value = form.inputs[name];
+  const errorMessage = form.errorMessages[name];
   const [isFocused, setIsFocused] = useState(false);
   const characters = Array.from<string>(value);
   const activeIndex = isFocused ? Math.min(characters.length, length - 1) : null;
@@ -56,7 +54,7 @@ export function CodeField<Inputs extends Record<string, string>, Values>({
     const newCharacters = Array.from(newInput).slice(0, length);
     const code = newCharacters.join('');
     if (code === value) return;
-    onChange(code);
+    form.setInput(name, code);
     if (newCharacters.length === length) onComplete();
   }
 
@@ -70,7 +68,11 @@ export function CodeField<Inputs extends Record<string, string>, Values>({
           {Array.from({ length }, (_, index) => (
             <View
               key={index}
-              style={[styles.box, index === activeIndex && styles.activeBox, error && styles.invalidBox]}
+              style={[
+                styles.box,
+                index === activeIndex && styles.activeBox,
+                errorMessage !== undefined && styles.invalidBox,
+              ]}
             >
               <AppText variant="heading" maxFontSizeMultiplier={1.5}>
                 {characters[index]}
@@ -81,9 +83,9 @@ export function CodeField<Inputs extends Record<string, string>, Values>({
         {/* No maxLength: it would truncate a pasted "123 456" before the space is removed. */}
         <TextInput
           {...INPUT_PROPS[kind]}
-          ref={ref}
+          ref={(textInput) => form.registerField(name, textInput)}
           aria-label={label}
-          accessibilityHint={error?.message}
+          accessibilityHint={errorMessage}
           autoFocus={autoFocus}
           autoCorrect={false}
           caretHidden
@@ -95,9 +97,9 @@ export function CodeField<Inputs extends Record<string, string>, Values>({
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {error && (
+      {errorMessage !== undefined && (
         <AppText variant="small" aria-live="polite" color={tones.danger.foreground}>
-          {error.message}
+          {errorMessage}
         </AppText>
       )}
     </View>

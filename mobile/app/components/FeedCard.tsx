@@ -69,7 +69,9 @@ export function FeedCard({
         </View>
       </View>
       <View>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="bodyStrong" numberOfLines={3}>
+          {title}
+        </AppText>
         {details.map((detail, index) => (
           <AppText key={index} variant="small" color={colors.textSecondary} numberOfLines={2}>
             {detail}

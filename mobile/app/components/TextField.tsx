@@ -1,52 +1,50 @@
 import { type ReactElement, useState } from 'react';
-import { type Control, type FieldPath, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { radii, scaleSize, sizes, spacing } from '@/constants/layout';
 import { typography } from '@/constants/typography';
+import type { Form } from '@/hooks/useForm';
 
 import { FieldFrame } from './FieldFrame';
 import { IconButton } from './IconButton';
 
-interface TextFieldProps<Inputs extends Record<string, string>, Values> extends Omit<
+interface TextFieldProps<Values> extends Omit<
   TextInputProps,
   'value' | 'onChangeText' | 'onFocus' | 'onBlur'
 > {
-  control: Control<Inputs, unknown, Values>;
-  name: FieldPath<Inputs>;
+  form: Form<Values>;
+  name: keyof Values;
   label: string;
   hint?: string;
 }
 
-/** A field of a `useParsedForm` form. `secureTextEntry` adds the button that reveals the password. */
-export function TextField<Inputs extends Record<string, string>, Values>({
-  control,
+/** A field of a `useForm` form. `secureTextEntry` adds the button that reveals the password. */
+export function TextField<Values>({
+  form,
   name,
   label,
   hint,
   secureTextEntry,
   ...inputProps
-}: TextFieldProps<Inputs, Values>): ReactElement {
+}: TextFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
+  const value = form.inputs[name];
+  const errorMessage = form.errorMessages[name];
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={error?.message} isFocused={isFocused}>
+    <FieldFrame label={label} hint={hint} errorMessage={errorMessage} isFocused={isFocused}>
       <TextInput
-        ref={ref}
+        ref={(textInput) => form.registerField(name, textInput)}
         aria-label={label}
-        accessibilityHint={error?.message ?? hint}
+        accessibilityHint={errorMessage ?? hint}
         placeholderTextColor={colors.textSecondary}
         {...inputProps}
         value={value}
-        onChangeText={onChange}
+        onChangeText={(text) => form.setInput(name, text)}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         secureTextEntry={secureTextEntry && !isRevealed}

@@ -11,6 +11,6 @@ export interface FileStore {
   findFileUri: (path: string) => Promise<string | null>;
   /** Succeeds when the directory does not exist. */
   deleteDirectory: (path: string) => Promise<void>;
-  /** Builds a multipart body whose field `file` holds the JPEG at `path`. */
+  /** Builds a multipart body whose field `file` holds the image at `path`. */
   buildUploadBody: (path: string) => Promise<FormData>;
 }

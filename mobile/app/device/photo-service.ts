@@ -7,7 +7,7 @@ export interface PhotoService {
   pickPhotos: (maxCount: number) => Promise<string[]>;
   /** Returns the result that was lost when Android killed the app behind the camera or picker. */
   recoverPhotos: () => Promise<string[]>;
-  /** Resolves to the URI of an upright JPEG within the upload limits, in the cache directory. */
+  /** Resolves to the URI of an upright JPEG or PNG within the upload limits, in the cache directory. */
   compressPhoto: (uri: string) => Promise<string>;
   /** Deletes the copies that the picker and the compressor left in the cache directory. */
   deleteTemporaryPhotos: () => Promise<void>;

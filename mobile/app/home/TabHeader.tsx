@@ -33,7 +33,7 @@ export function TabHeader(): ReactElement | null {
         <AppText variant="small" color={colors.textSecondary} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t(`home.greeting.${getPartOfDay(now)}`)}
         </AppText>
-        <AppText role="heading" variant="title" numberOfLines={1}>
+        <AppText role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
           {t('common.room', { number: tenancy.room.number })}
         </AppText>
         <View style={styles.property}>

@@ -4,7 +4,7 @@ import { Linking, RefreshControl } from 'react-native';
 import { buildPage, buildTenancy, buildUser } from '@/testing/builders';
 import { FakeApi } from '@/testing/fake-api';
 import { launchApp, returnToForeground } from '@/testing/launch-app';
-import { fillRepairForm, launchRepairForm, openTab } from '@/testing/service-actions';
+import { fillRepairForm, launchRepairForm } from '@/testing/service-actions';
 import {
   buildContract,
   buildMoveOutNotice,
@@ -20,7 +20,7 @@ const LIST_ROUTES = ['GET /repairs', 'GET /packages', 'GET /lease'];
 
 async function launchServices(api = new FakeApi()) {
   const app = await launchApp({ api });
-  await openTab('Services');
+  await pressText('Services');
   return app;
 }
 
@@ -59,7 +59,7 @@ it('counts the waiting packages, in Thai', async () => {
   const api = new FakeApi({ 'GET /me': buildUser({ locale: 'th' }), 'GET /packages': buildPage(packages) });
   await launchApp({ api, locale: 'th' });
 
-  await openTab('บริการ');
+  await pressText('บริการ');
 
   expect(await screen.findByText('รอรับ 2 ชิ้น')).toBeVisible();
 });
@@ -153,4 +153,27 @@ it('shows the number on a device that cannot place calls', async () => {
   await pressText('Call the office');
 
   expect(await screen.findByText("The office's number is 020000000")).toBeOnTheScreen();
+});
+
+it('does not say that no repair is open while older pages are not loaded', async () => {
+  await launchApp({
+    api: new FakeApi({ 'GET /repairs': buildPage([buildRepair({ status: 'done' })], 'next') }),
+  });
+
+  await pressText('Services');
+
+  expect(await screen.findByText('View your requests')).toBeVisible();
+});
+
+it('opens the lease offline although it was never opened before', async () => {
+  const { device, restartApp } = await launchApp({
+    api: new FakeApi({ 'GET /lease': buildPage([buildContract()]) }),
+  });
+  await screen.findByText('No bills yet');
+  await restartApp(() => device.networkMonitor.setOnline(false));
+
+  await pressText('Services');
+  await pressText('Lease');
+
+  expect(await screen.findByText('Current contract')).toBeVisible();
 });

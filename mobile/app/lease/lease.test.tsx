@@ -7,7 +7,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildPage, buildUser, USER_ID } from '@/testing/builders';
 import { FakeApi } from '@/testing/fake-api';
 import { launchApp, returnToForeground } from '@/testing/launch-app';
-import { openService, openTab } from '@/testing/service-actions';
+import { openService } from '@/testing/service-actions';
 import { buildContract, buildMoveOutNotice, buildRenewal } from '@/testing/service-builders';
 import { pressButton, pressText } from '@/testing/user-actions';
 
@@ -38,7 +38,7 @@ describe('terms', () => {
     });
     await launchApp({ api, locale: 'th' });
 
-    await openTab('บริการ');
+    await pressText('บริการ');
     await pressText('สัญญาเช่า');
 
     for (const text of ['มีผลอยู่', '฿4,500.00', '฿9,000.00', '1 ก.พ. 2569', '31 ม.ค. 2570']) {

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/app/components/AppText';
 import { Button } from '@/app/components/Button';
 import { ButtonRow } from '@/app/components/ButtonRow';
-import { IconBox } from '@/app/components/IconBox';
+import { ListRow } from '@/app/components/ListRow';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 
@@ -22,15 +21,7 @@ export function PhotoSourceBox({ title, hint, picker }: PhotoSourceBoxProps): Re
   const { t } = useTranslation();
   return (
     <View style={styles.box}>
-      <View style={styles.description}>
-        <IconBox icon="image" tone="info" />
-        <AppText variant="bodyStrong" isCentered>
-          {title}
-        </AppText>
-        <AppText variant="small" color={colors.textSecondary} isCentered>
-          {hint}
-        </AppText>
-      </View>
+      <ListRow icon="image" tone="info" title={title} details={[hint]} />
       <ButtonRow>
         <Button variant="outline" icon="image" label={t('photos.gallery')} onPress={picker.openGallery} />
         <Button variant="outline" icon="camera" label={t('photos.camera')} onPress={picker.openCamera} />
@@ -49,5 +40,4 @@ const styles = StyleSheet.create({
     borderColor: colors.brand,
     backgroundColor: colors.surface,
   },
-  description: { alignItems: 'center', gap: spacing.xs },
 });

@@ -11,7 +11,7 @@ interface PhotoPickerOptions {
   /** Identifies the form, so that a photo recovered after a restart returns to the form that asked for it. */
   formId: string;
   maxCount: number;
-  /** Receives compressed JPEGs in the cache directory, possibly more than `maxCount`. Not called on cancel. */
+  /** Receives compressed photos in the cache directory, possibly more than `maxCount`. Not called on cancel. */
   onPick: (photoUris: string[]) => void | Promise<void>;
 }
 

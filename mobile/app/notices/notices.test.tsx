@@ -6,7 +6,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildPage, buildUser } from '@/testing/builders';
 import { FakeApi } from '@/testing/fake-api';
 import { launchApp, returnToForeground } from '@/testing/launch-app';
-import { openTab } from '@/testing/service-actions';
 import { buildAnnouncement } from '@/testing/service-builders';
 import { pressButton, pressText } from '@/testing/user-actions';
 
@@ -18,7 +17,7 @@ async function launchNotices(announcements: Announcement[], time = TEST_START_TI
     [READ_ROUTE]: buildAnnouncement({ readAt: time }),
   });
   const app = await launchApp({ api, clock: new FakeClock(time) });
-  await openTab('Notices');
+  await pressText('Notices');
   return app;
 }
 
@@ -75,7 +74,7 @@ describe('list', () => {
     });
     await launchApp({ api, locale: 'th' });
 
-    await openTab('ประกาศ');
+    await pressText('ประกาศ');
 
     expect(await screen.findByText('เสาร์ 9 ม.ค. 2570 09:00–12:00 น.')).toBeVisible();
     expect(screen.getByText('ปักหมุด')).toBeVisible();

@@ -14,7 +14,7 @@ import type { LocalFile } from '@/app/device/document-service';
 import { useAppRuntime } from '@/app/runtime/runtime-context';
 import { getErrorCode } from '@/app/services/app-error';
 import { colors } from '@/constants/colors';
-import { scaleSize, spacing } from '@/constants/layout';
+import { sizes, spacing } from '@/constants/layout';
 
 import { PaymentSteps } from './PaymentSteps';
 import { usePaymentQr } from './usePaymentQr';
@@ -87,6 +87,6 @@ export function PromptPayCard({ bill }: { bill: Bill }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   // The server's PNG is 720 × 900, with the amount, room and period printed under the code.
-  qrFrame: { alignSelf: 'center', justifyContent: 'center', width: scaleSize(240), aspectRatio: 720 / 900 },
+  qrFrame: { alignSelf: 'center', justifyContent: 'center', width: sizes.paymentQr, aspectRatio: 720 / 900 },
   qr: { flex: 1 },
 });

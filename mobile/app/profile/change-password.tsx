@@ -1,7 +1,6 @@
 import { parseExistingPassword, parseNewPassword } from '@hongdee/contract/input';
 import { MIN_PASSWORD_LENGTH } from '@hongdee/contract/limits';
 import type { ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -20,16 +19,15 @@ import { showSuccessToast } from '@/app/components/toast';
 import type { TenantScreenProps } from '@/app/navigation/routes';
 import { useUserRuntime } from '@/app/runtime/runtime-context';
 import { changePassword } from '@/app/services/user.service';
-import { useParsedForm } from '@/hooks/useParsedForm';
+import { useForm } from '@/hooks/useForm';
 
 export function ChangePasswordScreen({ navigation }: TenantScreenProps<'ChangePassword'>): ReactElement {
   const { t } = useTranslation();
   const { httpClient } = useUserRuntime();
-  const form = useParsedForm(
+  const form = useForm(
     { currentPassword: parseExistingPassword, newPassword: parseNewPassword },
     { currentPassword: '', newPassword: '' },
   );
-  const { isDirty, isSubmitSuccessful } = useFormState({ control: form.control });
   const submission = useFormSubmit(
     form,
     async (values) => {
@@ -41,19 +39,23 @@ export function ChangePasswordScreen({ navigation }: TenantScreenProps<'ChangePa
 
   return (
     <Screen title={t('profile.password.title')}>
-      <DiscardGuard hasChanges={isDirty} isSaved={isSubmitSuccessful} onSaved={() => navigation.goBack()} />
+      <DiscardGuard
+        hasChanges={form.isDirty}
+        isSaved={form.isSubmitted}
+        onSaved={() => navigation.goBack()}
+      />
       <ScrollBody footer={<SubmitButton label={t('profile.password.submit')} action={submission} />}>
         <TextField
           {...CURRENT_PASSWORD_FIELD_PROPS}
           {...NEXT_KEY_PROPS}
-          control={form.control}
+          form={form}
           name="currentPassword"
           label={t('profile.password.current')}
-          onSubmitEditing={() => form.setFocus('newPassword')}
+          onSubmitEditing={() => form.focusField('newPassword')}
         />
         <TextField
           {...NEW_PASSWORD_FIELD_PROPS}
-          control={form.control}
+          form={form}
           name="newPassword"
           label={t('auth.newPassword')}
           hint={t('auth.passwordHint', { length: MIN_PASSWORD_LENGTH })}

@@ -1,6 +1,5 @@
 import { allowBlank, parseName, parsePhone } from '@hongdee/contract/input';
 import type { ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { NAME_FIELD_PROPS, NEXT_KEY_PROPS, PHONE_FIELD_PROPS } from '@/app/auth/field-props';
@@ -16,7 +15,7 @@ import { queryKeys } from '@/app/queries/query-keys';
 import { useApiAction } from '@/app/queries/useApiAction';
 import { useUser } from '@/app/queries/useUser';
 import { updateUser } from '@/app/services/user.service';
-import { useParsedForm } from '@/hooks/useParsedForm';
+import { useForm } from '@/hooks/useForm';
 
 import { formatPhone } from './profile-text';
 
@@ -24,11 +23,10 @@ export function EditProfileScreen({ navigation }: TenantScreenProps<'EditProfile
   const { t } = useTranslation();
   const { displayName, phone } = useUser();
   const saveUser = useApiAction(queryKeys.user, updateUser);
-  const form = useParsedForm(
+  const form = useForm(
     { displayName: parseName, phone: allowBlank(parsePhone) },
     { displayName, phone: formatPhone(phone ?? '') },
   );
-  const { isDirty, isSubmitSuccessful } = useFormState({ control: form.control });
   const submission = useFormSubmit(form, async (values) => {
     await saveUser(values);
     showSuccessToast(t('profile.saved'));
@@ -36,20 +34,24 @@ export function EditProfileScreen({ navigation }: TenantScreenProps<'EditProfile
 
   return (
     <Screen title={t('profile.editTitle')}>
-      <DiscardGuard hasChanges={isDirty} isSaved={isSubmitSuccessful} onSaved={() => navigation.goBack()} />
+      <DiscardGuard
+        hasChanges={form.isDirty}
+        isSaved={form.isSubmitted}
+        onSaved={() => navigation.goBack()}
+      />
       <ScrollBody footer={<SubmitButton label={t('profile.save')} action={submission} />}>
         <TextField
           {...NAME_FIELD_PROPS}
           {...NEXT_KEY_PROPS}
-          control={form.control}
+          form={form}
           name="displayName"
           label={t('profile.name')}
           hint={t('profile.nameHint')}
-          onSubmitEditing={() => form.setFocus('phone')}
+          onSubmitEditing={() => form.focusField('phone')}
         />
         <TextField
           {...PHONE_FIELD_PROPS}
-          control={form.control}
+          form={form}
           name="phone"
           label={t('profile.optionalPhone')}
           returnKeyType="done"

@@ -6,7 +6,6 @@ import {
 } from '@hongdee/contract/limits';
 import type { TFunction } from 'i18next';
 import { type ReactElement, useEffect } from 'react';
-import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -21,7 +20,7 @@ import { useTenantNavigation } from '@/app/navigation/routes';
 import { runInBackground } from '@/app/runtime/error-reporting';
 import { useAppRuntime, useUserRuntime } from '@/app/runtime/runtime-context';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useParsedForm } from '@/hooks/useParsedForm';
+import { useForm } from '@/hooks/useForm';
 
 import { CategoryField } from './CategoryField';
 import { DraftPhoto } from './DraftPhoto';
@@ -47,28 +46,29 @@ export function RepairForm({ draftStore }: { draftStore: RepairDraftStore }): Re
   const picker = useDraftPhotoPicker(draftStore);
   const photoPaths = useStore(draftStore, (draft) => draft.photoPaths);
   const initialDraft = draftStore.getInitialState();
-  const { control, handleSubmit, setValue } = useParsedForm(
+  const form = useForm(
     { category: parseCategory, description: parseRepairDescription },
     { category: initialDraft.category, description: initialDraft.description },
   );
-  const { field: categoryField, fieldState: categoryState } = useController({ control, name: 'category' });
-  const category = parseCategory(categoryField.value).value;
-  const description = useWatch({ control, name: 'description' });
+  const category = parseCategory(form.inputs.category).value;
+  const { description } = form.inputs;
 
   useEffect(() => {
     runInBackground(crashReporter, draftStore.saveChanges({ category: category ?? '', description }));
   }, [category, description, draftStore, crashReporter]);
 
-  const queueRepair = handleSubmit(
-    async (values) => {
-      await uploadQueue.addItem({ kind: 'repair', ...values }, await draftStore.listPhotoUris());
-      runInBackground(crashReporter, draftStore.deleteDraft());
-      showSuccessToast(isOnline ? t('repairs.sending') : t('repairs.queuedOffline'));
-      navigation.popTo('Repairs');
-    },
-    // The invalid field may be scrolled out of view.
-    () => showInfoToast(t('repairs.formInvalid')),
-  );
+  function queueRepair(): Promise<void> {
+    return form.submitForm(
+      async (values) => {
+        await uploadQueue.addItem({ kind: 'repair', ...values }, await draftStore.listPhotoUris());
+        runInBackground(crashReporter, draftStore.deleteDraft());
+        showSuccessToast(isOnline ? t('repairs.sending') : t('repairs.queuedOffline'));
+        navigation.popTo('Repairs');
+      },
+      // The invalid field may be scrolled out of view.
+      () => showInfoToast(t('repairs.formInvalid')),
+    );
+  }
 
   return (
     <ScrollBody
@@ -81,9 +81,13 @@ export function RepairForm({ draftStore }: { draftStore: RepairDraftStore }): Re
         />
       }
     >
-      <CategoryField value={category} isInvalid={categoryState.invalid} onChange={categoryField.onChange} />
+      <CategoryField
+        value={category}
+        isInvalid={form.errorMessages.category !== undefined}
+        onChange={(value) => form.setInput('category', value)}
+      />
       <TextField
-        control={control}
+        form={form}
         name="description"
         label={t('repairs.descriptionLabel')}
         placeholder={t('repairs.descriptionPlaceholder')}
@@ -98,9 +102,7 @@ export function RepairForm({ draftStore }: { draftStore: RepairDraftStore }): Re
               key={preset}
               icon="plus"
               label={preset}
-              onPress={() =>
-                setValue('description', appendPreset(description, preset), { shouldValidate: true })
-              }
+              onPress={() => form.setInput('description', appendPreset(description, preset))}
             />
           ))}
         </ChipGroup>

@@ -7,7 +7,6 @@ import {
   createRepairApi,
   fillRepairForm,
   launchRepairForm,
-  openTab,
   REPAIR_DESCRIPTION,
 } from '@/testing/service-actions';
 import { pressButton, pressText, typeText } from '@/testing/user-actions';
@@ -65,7 +64,7 @@ describe('description', () => {
     const api = createRepairApi();
     api.setResponse('GET /me', buildUser({ locale: 'th' }));
     await launchApp({ api, locale: 'th' });
-    await openTab('บริการ');
+    await pressText('บริการ');
     for (const text of ['แจ้งซ่อม', 'แจ้งปัญหา', 'เครื่องใช้ไฟฟ้า', 'แอร์ไม่เย็น']) await pressText(text);
 
     await pressButton('ส่งเรื่องแจ้งซ่อม');

@@ -3,7 +3,6 @@ import { MAX_PENDING_SLIP_COUNT } from '@hongdee/contract/limits';
 import { formatAmount, formatBaht } from '@hongdee/contract/money';
 import type { Bill } from '@hongdee/contract/schemas/bill';
 import { type ReactElement, useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -26,7 +25,7 @@ import { useQueuedSlips } from '@/app/uploads/useQueuedItems';
 import { scaleSize } from '@/constants/layout';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLocale } from '@/hooks/useLocale';
-import { useParsedForm } from '@/hooks/useParsedForm';
+import { useForm } from '@/hooks/useForm';
 
 import { SlipAmountBanner } from './SlipAmountBanner';
 import { TransferTimeField } from './TransferTimeField';
@@ -41,18 +40,15 @@ export function SlipForm({ bill }: { bill: Bill }): ReactElement {
   const [transferredAt, setTransferredAt] = useState<Date | null>(null);
   const [isQueued, setIsQueued] = useState(false);
   const picker = usePhotoPicker({ formId: bill.id, maxCount: 1, onPick: ([uri]) => setPhotoUri(uri) });
-  const { control, handleSubmit } = useParsedForm(
-    { amount: allowBlank(parsePositiveAmount) },
-    { amount: '' },
-  );
+  const form = useForm({ amount: allowBlank(parsePositiveAmount) }, { amount: '' });
 
-  const amountInput = useWatch({ control, name: 'amount' });
+  const amountInput = form.inputs.amount;
   const typedAmount = parsePositiveAmount(amountInput).value;
   const pendingSlipCount =
     useQueuedSlips(bill).length + bill.slips.filter((slip) => slip.state === 'submitted').length;
   const isAtSlipLimit = pendingSlipCount >= MAX_PENDING_SLIP_COUNT && !isQueued;
 
-  const queueSlip = handleSubmit(async ({ amount }) => {
+  async function queueSlip({ amount }: { amount: string | null }): Promise<void> {
     if (!photoUri) return;
     await uploadQueue.addItem(
       {
@@ -66,7 +62,7 @@ export function SlipForm({ bill }: { bill: Bill }): ReactElement {
     );
     showSuccessToast(isOnline ? t('slips.sending') : t('slips.queuedOffline'));
     setIsQueued(true);
-  });
+  }
 
   function openBill(): void {
     navigation.popToTop();
@@ -80,7 +76,7 @@ export function SlipForm({ bill }: { bill: Bill }): ReactElement {
           icon="send"
           label={t('slips.send')}
           isDisabled={!photoUri || isAtSlipLimit || isQueued}
-          onPress={queueSlip}
+          onPress={() => form.submitForm(queueSlip)}
         />
       }
     >
@@ -116,7 +112,7 @@ export function SlipForm({ bill }: { bill: Bill }): ReactElement {
         <PhotoSourceBox title={t('slips.addPhotoTitle')} hint={t('slips.addPhotoHint')} picker={picker} />
       )}
       <TextField
-        control={control}
+        form={form}
         name="amount"
         label={t('slips.amountLabel')}
         placeholder={formatAmount(bill.amountDue)}

@@ -14,7 +14,7 @@ import { ScrollBody } from '@/app/components/ScrollBody';
 import { useTenantNavigation } from '@/app/navigation/routes';
 import { useUser, useUserQuery } from '@/app/queries/useUser';
 import { RefusalBanners } from '@/app/uploads/RefusalBanners';
-import { useParsedForm } from '@/hooks/useParsedForm';
+import { useForm } from '@/hooks/useForm';
 
 import { useLookUpProperty } from './useProperty';
 
@@ -31,7 +31,7 @@ export function PropertyCodeForm({ onFound }: { onFound: (propertyCode: string) 
   const { tenancy, hasBillHistory } = useUser();
   const lookUpProperty = useLookUpProperty();
   const isRetry = tenancy?.status === 'rejected' || tenancy?.status === 'cancelled';
-  const form = useParsedForm({ code: parsePropertyCode }, { code: isRetry ? tenancy.property.code : '' });
+  const form = useForm({ code: parsePropertyCode }, { code: isRetry ? tenancy.property.code : '' });
   const submission = useFormSubmit(
     form,
     async ({ code }) => {
@@ -65,7 +65,7 @@ export function PropertyCodeForm({ onFound }: { onFound: (propertyCode: string) 
         message={t('tenancy.codeMessage', { length: PROPERTY_CODE_LENGTH })}
       />
       <CodeField
-        control={form.control}
+        form={form}
         name="code"
         label={t('tenancy.code')}
         kind="alphanumeric"

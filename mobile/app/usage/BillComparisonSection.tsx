@@ -3,7 +3,7 @@ import type { Bill } from '@hongdee/contract/schemas/bill';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatBillTitle } from '@/app/bills/bill-text';
+import { formatBillTitle, formatLineLabel } from '@/app/bills/bill-text';
 import { getLineIcon } from '@/app/bills/BillLineRow';
 import { AppText } from '@/app/components/AppText';
 import { Banner } from '@/app/components/Banner';
@@ -43,7 +43,7 @@ export function BillComparisonSection({
           key={line.id}
           tone="warning"
           icon="alert-triangle"
-          title={t('usage.discrepancyTitle', { label: line.label })}
+          title={t('usage.discrepancyTitle', { label: formatLineLabel(line, t, locale) })}
           message={t('usage.discrepancyMessage', {
             start: formatQuantity(startReading),
             previousEnd: formatQuantity(previousEndReading),
@@ -60,7 +60,7 @@ export function BillComparisonSection({
           <ListRow
             key={change.line.id}
             {...getLineIcon(change.line)}
-            title={change.line.label}
+            title={formatLineLabel(change.line, t, locale)}
             details={describeChange(change, t)}
             trailing={<SignedAmount amount={change.amount} />}
           />

@@ -10,7 +10,7 @@ function buildPreviousBill(line, period = '2026-12') {
 
 async function findSummaryCard(bills) {
   await launchApp({ api: createBillApi(bills) });
-  return within(await screen.findByRole('button', { name: /Water used: 15 units/ }));
+  return within(await screen.findByRole('button', { name: /Water: 15 units/ }));
 }
 
 it.each([

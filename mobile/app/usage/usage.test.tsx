@@ -34,7 +34,7 @@ function buildTwoMonths({ electricityRate = 7, waterStart = 120 } = {}) {
 
 async function openUsage(api) {
   await launchApp({ api });
-  await pressButton(/used: /);
+  await pressButton(/(Water|Electricity): /);
   await screen.findByRole('tab', { name: 'Water' });
 }
 
@@ -163,7 +163,7 @@ describe('comparison', () => {
     const { setOnline } = await launchApp({ api: createBillApi(buildBillHistory(14), 12) });
     await screen.findByText('Nothing to pay');
     await setOnline(false);
-    await pressButton(/used: /);
+    await pressButton(/(Water|Electricity): /);
 
     await pressButton('February 2026: 15 units');
 

@@ -27,6 +27,7 @@ export const bills = {
   slipSubmitted: 'Waiting for the office to check your slip',
   viewSlip: 'View slip',
   viewBill: 'View bill',
+  lineKind: { rent: 'Rent', water: 'Water', electricity: 'Electricity' },
   meterReadings: 'Meter {{previous}} → {{current}}',
   units_one: '{{units}} unit',
   units_other: '{{units}} units',

@@ -5,8 +5,8 @@ export const usage = {
     electricity: 'Electricity',
   },
   used: {
-    water: 'Water used: {{units}}',
-    electricity: 'Electricity used: {{units}}',
+    water: 'Water: {{units}}',
+    electricity: 'Electricity: {{units}}',
   },
   moreThanLastMonth: '{{units}} more than the month before',
   lessThanLastMonth: '{{units}} less than the month before',

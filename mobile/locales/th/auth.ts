@@ -1,7 +1,7 @@
 import type * as en from '../en/auth';
 
 export const auth: typeof en.auth = {
-  tagline: 'จ่ายค่าเช่า แจ้งซ่อม และรับข่าวจากหอพัก ครบในแอปเดียว',
+  tagline: 'จ่ายค่าเช่า แจ้งซ่อม และรับข่าวจากหอพัก',
   signIn: 'เข้าสู่ระบบ',
   register: 'สมัครสมาชิก',
   createAccount: 'สร้างบัญชี',

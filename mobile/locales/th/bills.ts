@@ -29,6 +29,7 @@ export const bills: typeof en.bills = {
   slipSubmitted: 'รอหอพักตรวจสลิป',
   viewSlip: 'ดูสลิป',
   viewBill: 'ดูบิล',
+  lineKind: { rent: 'ค่าเช่า', water: 'ค่าน้ำ', electricity: 'ค่าไฟ' },
   meterReadings: 'มิเตอร์ {{previous}} → {{current}}',
   units_one: '{{units}} หน่วย',
   units_other: '{{units}} หน่วย',
