@@ -39,12 +39,12 @@ describe('GET /media/*', () => {
     expect(await tenantClient.downloadMedia(encodeURIComponent(mediaKey))).toMatchObject(PNG_FILE);
   });
 
-  it('allows only a private cache per credential', async () => {
+  it('keeps the file out of HTTP caches', async () => {
     const { tenantClient, mediaKey } = await createAttachedMedia('slip');
 
     const { headers } = await tenantClient.sendRequest({ url: `/media/${mediaKey}` });
 
-    expect(headers).toMatchObject({ 'cache-control': 'private, max-age=3600', vary: 'Authorization' });
+    expect(headers).toMatchObject({ 'cache-control': 'no-store' });
   });
 
   it.each(['slip', 'lease'] as const)("hides another tenant's %s file", async (purpose) => {

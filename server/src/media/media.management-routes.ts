@@ -8,7 +8,6 @@ import {
 
 import type { ServerContext } from '../context';
 import { getMediaFile } from './media-download.service';
-import { sendMediaFile } from './media-response';
 import { storeUpload } from './media-upload.service';
 import { createUploadParser, UPLOAD_REQUEST_SCHEMA } from './multipart-upload';
 import type { AppInstance } from '../http/app-instance';
@@ -50,7 +49,9 @@ export function registerMediaManagementRoutes(app: AppInstance, context: ServerC
         response: { 200: mediaFileSchema },
       },
     },
-    async (request, reply) =>
-      sendMediaFile(reply, await getMediaFile(context, request.property, request.params['*'])),
+    async (request, reply) => {
+      const { content, contentType } = await getMediaFile(context, request.property, request.params['*']);
+      return reply.type(contentType).send(content);
+    },
   );
 }

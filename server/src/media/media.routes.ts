@@ -8,7 +8,6 @@ import {
 
 import type { ServerContext } from '../context';
 import { getMediaFile } from './media-download.service';
-import { sendMediaFile } from './media-response';
 import { storeUpload } from './media-upload.service';
 import { createUploadParser, UPLOAD_REQUEST_SCHEMA } from './multipart-upload';
 import type { AppInstance } from '../http/app-instance';
@@ -53,7 +52,8 @@ export function registerMediaRoutes(app: AppInstance, context: ServerContext): v
     },
     async (request, reply) => {
       const reader = { userId: request.session.userId, tenancy: request.tenancy };
-      return sendMediaFile(reply, await getMediaFile(context, reader, request.params['*']));
+      const { content, contentType } = await getMediaFile(context, reader, request.params['*']);
+      return reply.type(contentType).send(content);
     },
   );
 }

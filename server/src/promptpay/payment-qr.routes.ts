@@ -22,7 +22,7 @@ export function registerPaymentQrRoutes(app: AppInstance, context: ServerContext
     },
     async (request, reply) => {
       const image = await createPaymentQr(context, request.session, request.params.id, request.query.amount);
-      return reply.type('image/png').header('Cache-Control', 'no-store').send(image);
+      return reply.type('image/png').send(image);
     },
   );
 }
