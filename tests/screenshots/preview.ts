@@ -28,14 +28,10 @@ async function launchChromium() {
 
 async function exportDevEntry() {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'hongdee-preview-'));
-  await runCommand(
-    'npx',
-    ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
-    {
-      cwd: new URL('../../dev', import.meta.url),
-      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  );
+  await runCommand('npx', ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory], {
+    cwd: new URL('../../dev', import.meta.url),
+    env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
   return outputDirectory;
 }
 
