@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildShortPaidBill } from '@/testing/bill-builders';
 import { buildBill, buildPage, buildPaidBill } from '@/testing/builders';
@@ -98,6 +98,18 @@ describe('an outdated amount', () => {
     await returnToForeground();
 
     await screen.findByText(/The amount has changed/);
+    expect(screen.queryByLabelText(QR_LABEL)).toBeNull();
+  });
+
+  it('is withdrawn after a push, before the bill is refreshed', async () => {
+    const { api, device } = await openQr();
+    serveBill(api, buildShortPaidBill());
+    api.setResponse('GET /bills', new Promise(() => {}));
+
+    await act(async () =>
+      device.pushService.emitMessage({ type: 'bill_updated', resourceId: 'bill-2027-01' }),
+    );
+
     expect(screen.queryByLabelText(QR_LABEL)).toBeNull();
   });
 

@@ -1,6 +1,7 @@
 import type { Bill } from '@hongdee/contract/schemas/bill';
 import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
 
 import { queryKeys } from '@/app/queries/query-keys';
 import type { QueryState } from '@/app/queries/query-state';
@@ -11,7 +12,7 @@ import { getUserPath } from '@/app/session/user-data';
 
 /** Downloads the QR for the bill's `amountDue` each time the screen opens, and gives its file URI. */
 export function usePaymentQr({ id, period, amountDue }: Bill): QueryState<string> {
-  const { cacheFiles } = useAppRuntime().device;
+  const { cacheFiles, pushService } = useAppRuntime().device;
   const { userId, httpClient, queryClient } = useUserRuntime();
 
   async function downloadQr(): Promise<string> {
@@ -27,5 +28,15 @@ export function usePaymentQr({ id, period, amountDue }: Bill): QueryState<string
     }
   }
 
-  return useQuery({ queryKey: ['payment-qr', id, amountDue], queryFn: downloadQr, staleTime: 0, gcTime: 0 });
+  const qrQuery = useQuery({
+    queryKey: ['payment-qr', id, amountDue],
+    queryFn: downloadQr,
+    staleTime: 0,
+    gcTime: 0,
+  });
+  const { refetch } = qrQuery;
+  // A push can report a new amount or a payment, and the refetch of the bill can be slow or fail.
+  useEffect(() => pushService.onMessage(() => void refetch()), [pushService, refetch]);
+
+  return qrQuery;
 }
