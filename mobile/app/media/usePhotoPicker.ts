@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showInfoToast } from '@/app/components/toast';
@@ -16,6 +16,8 @@ interface PhotoPickerOptions {
 }
 
 export interface PhotoPicker {
+  /** True from the opening of the gallery or camera until `onPick` has finished. */
+  isPicking: boolean;
   openGallery: () => Promise<void>;
   /** Opens the gallery instead when the camera is denied. */
   openCamera: () => Promise<void>;
@@ -31,6 +33,7 @@ export function usePhotoPicker({ formId, maxCount, onPick }: PhotoPickerOptions)
   const { t } = useTranslation();
   const { photoService, storage, crashReporter } = useAppRuntime().device;
   const lastFormKey = getUserPath(useUserRuntime().userId, 'photo-form');
+  const [isPicking, setIsPicking] = useState(false);
 
   async function deliverPhotos(originalUris: string[]): Promise<void> {
     const photoUris: string[] = [];
@@ -41,8 +44,14 @@ export function usePhotoPicker({ formId, maxCount, onPick }: PhotoPickerOptions)
   }
 
   async function runPicker(launchPicker: () => Promise<string[]>): Promise<void> {
-    await storage.setItem(lastFormKey, formId).catch(throwStorageError);
-    await deliverPhotos(await launchPicker().catch(throwPhotoError));
+    if (isPicking) return;
+    setIsPicking(true);
+    try {
+      await storage.setItem(lastFormKey, formId).catch(throwStorageError);
+      await deliverPhotos(await launchPicker().catch(throwPhotoError));
+    } finally {
+      setIsPicking(false);
+    }
   }
 
   function openGallery(): Promise<void> {
@@ -61,5 +70,5 @@ export function usePhotoPicker({ formId, maxCount, onPick }: PhotoPickerOptions)
   });
   useEffect(() => runInBackground(crashReporter, recoverPhotos()), [crashReporter]);
 
-  return { openGallery, openCamera };
+  return { isPicking, openGallery, openCamera };
 }

@@ -176,6 +176,19 @@ describe('a tap on a push', () => {
     expect(await screen.findByDisplayValue('4770')).toBeVisible();
   });
 
+  it('keeps a half-filled form when a slip is sent from its screen', async () => {
+    const { device } = await launchHome();
+    await pressButton('Attach slip');
+    await typeText('Amount transferred (optional)', '4770');
+    await tapPush(device, 'bill_reminder');
+
+    await pressButton('Attach slip');
+    await pressButton('Gallery');
+    await pressButton('Send slip');
+
+    await expectRoutes(['Home', 'AttachSlip', 'BillDetail']);
+  });
+
   it('marks only its own inbox entry as read', async () => {
     const reminder = buildNotification({ type: 'bill_reminder' });
     const { api, device } = await launchHome(createInboxApi([reminder, buildNotification()]));

@@ -19,8 +19,8 @@ import { PhotoSourceBox } from '@/app/media/PhotoSourceBox';
 import { useTenantNavigation } from '@/app/navigation/routes';
 import { runInBackground } from '@/app/runtime/error-reporting';
 import { useAppRuntime, useUserRuntime } from '@/app/runtime/runtime-context';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useForm } from '@/hooks/useForm';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { CategoryField } from './CategoryField';
 import { DraftPhoto } from './DraftPhoto';
@@ -73,12 +73,7 @@ export function RepairForm({ draftStore }: { draftStore: RepairDraftStore }): Re
   return (
     <ScrollBody
       footer={
-        <Button
-          icon="send"
-          label={t('repairs.send')}
-          isDisabled={picker.isAddingPhotos}
-          onPress={queueRepair}
-        />
+        <Button icon="send" label={t('repairs.send')} isDisabled={picker.isPicking} onPress={queueRepair} />
       }
     >
       <CategoryField

@@ -1,5 +1,4 @@
 import { MAX_REPAIR_PHOTO_COUNT } from '@hongdee/contract/limits';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -8,15 +7,9 @@ import { type PhotoPicker, usePhotoPicker } from '@/app/media/usePhotoPicker';
 
 import type { RepairDraftStore } from './repair-draft';
 
-interface DraftPhotoPicker extends PhotoPicker {
-  /** True until the picked photos are compressed and in the draft. */
-  isAddingPhotos: boolean;
-}
-
 /** Adds photos to the draft, and refuses those over the limit with a message. */
-export function useDraftPhotoPicker(draftStore: RepairDraftStore): DraftPhotoPicker {
+export function useDraftPhotoPicker(draftStore: RepairDraftStore): PhotoPicker {
   const { t } = useTranslation();
-  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
   const remainingCount = useStore(draftStore, ({ photoPaths }) => MAX_REPAIR_PHOTO_COUNT - photoPaths.length);
 
   async function addPhotos(photoUris: string[]): Promise<void> {
@@ -27,18 +20,13 @@ export function useDraftPhotoPicker(draftStore: RepairDraftStore): DraftPhotoPic
   }
 
   async function runPicker(openPicker: () => Promise<void>): Promise<void> {
-    if (isAddingPhotos) return;
-    if (remainingCount === 0) {
-      showInfoToast(t('repairs.photoLimitReached', { limit: MAX_REPAIR_PHOTO_COUNT }));
-      return;
-    }
-    setIsAddingPhotos(true);
-    await openPicker().finally(() => setIsAddingPhotos(false));
+    if (remainingCount > 0) await openPicker();
+    else showInfoToast(t('repairs.photoLimitReached', { limit: MAX_REPAIR_PHOTO_COUNT }));
   }
 
   const picker = usePhotoPicker({ formId: 'repair', maxCount: remainingCount, onPick: addPhotos });
   return {
-    isAddingPhotos,
+    isPicking: picker.isPicking,
     openGallery: () => runPicker(picker.openGallery),
     openCamera: () => runPicker(picker.openCamera),
   };

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { formatBillTitle } from '@/app/bills/bill-text';
+import { useReturnToBill } from '@/app/bills/useReturnToBill';
 import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
 import { ButtonRow } from '@/app/components/ButtonRow';
@@ -19,13 +20,12 @@ import { showSuccessToast } from '@/app/components/toast';
 import { PhotoPreview } from '@/app/media/PhotoPreview';
 import { PhotoSourceBox } from '@/app/media/PhotoSourceBox';
 import { usePhotoPicker } from '@/app/media/usePhotoPicker';
-import { useTenantNavigation } from '@/app/navigation/routes';
 import { useUserRuntime } from '@/app/runtime/runtime-context';
 import { useQueuedSlips } from '@/app/uploads/useQueuedItems';
 import { scaleSize } from '@/constants/layout';
+import { useForm } from '@/hooks/useForm';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLocale } from '@/hooks/useLocale';
-import { useForm } from '@/hooks/useForm';
 
 import { SlipAmountBanner } from './SlipAmountBanner';
 import { TransferTimeField } from './TransferTimeField';
@@ -34,19 +34,17 @@ export function SlipForm({ bill }: { bill: Bill }): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const isOnline = useIsOnline();
-  const navigation = useTenantNavigation();
+  const returnToBill = useReturnToBill(bill.id);
   const { uploadQueue } = useUserRuntime();
   const [photoUri, setPhotoUri] = useState<string>();
   const [transferredAt, setTransferredAt] = useState<Date | null>(null);
-  const [isQueued, setIsQueued] = useState(false);
   const picker = usePhotoPicker({ formId: bill.id, maxCount: 1, onPick: ([uri]) => setPhotoUri(uri) });
   const form = useForm({ amount: allowBlank(parsePositiveAmount) }, { amount: '' });
 
-  const amountInput = form.inputs.amount;
-  const typedAmount = parsePositiveAmount(amountInput).value;
+  const typedAmount = parsePositiveAmount(form.inputs.amount).value;
   const pendingSlipCount =
     useQueuedSlips(bill).length + bill.slips.filter((slip) => slip.state === 'submitted').length;
-  const isAtSlipLimit = pendingSlipCount >= MAX_PENDING_SLIP_COUNT && !isQueued;
+  const isAtSlipLimit = pendingSlipCount >= MAX_PENDING_SLIP_COUNT && !form.isSubmitted;
 
   async function queueSlip({ amount }: { amount: string | null }): Promise<void> {
     if (!photoUri) return;
@@ -61,12 +59,6 @@ export function SlipForm({ bill }: { bill: Bill }): ReactElement {
       [photoUri],
     );
     showSuccessToast(isOnline ? t('slips.sending') : t('slips.queuedOffline'));
-    setIsQueued(true);
-  }
-
-  function openBill(): void {
-    navigation.popToTop();
-    navigation.navigate('BillDetail', { billId: bill.id });
   }
 
   return (
@@ -75,15 +67,15 @@ export function SlipForm({ bill }: { bill: Bill }): ReactElement {
         <Button
           icon="send"
           label={t('slips.send')}
-          isDisabled={!photoUri || isAtSlipLimit || isQueued}
+          isDisabled={!photoUri || picker.isPicking || isAtSlipLimit || form.isSubmitted}
           onPress={() => form.submitForm(queueSlip)}
         />
       }
     >
       <DiscardGuard
-        hasChanges={photoUri !== undefined || amountInput !== '' || transferredAt !== null}
-        isSaved={isQueued}
-        onSaved={openBill}
+        hasChanges={photoUri !== undefined || form.isDirty || transferredAt !== null}
+        isSaved={form.isSubmitted}
+        onSaved={returnToBill}
       />
       <Card>
         <ListRow

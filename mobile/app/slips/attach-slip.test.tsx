@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { navigationRef } from '@/app/runtime/navigation-ref';
 import { buildBill, buildPage, buildPaidBill, buildSlip } from '@/testing/builders';
 import { FakeApi } from '@/testing/fake-api';
 import { launchApp, returnToForeground } from '@/testing/launch-app';
@@ -97,6 +98,18 @@ it('closes the form when the bill is paid meanwhile', async () => {
   expect(await screen.findByText(/This bill is already paid/)).toBeVisible();
 });
 
+it('closes Pay too when a form opened from it leads to a paid bill', async () => {
+  const { api } = await launchApp({ api: createApi() });
+  await pressButton('Pay');
+  await pressButton('I have paid, attach slip');
+  api.setResponse('GET /bills', buildPage([buildPaidBill()]));
+  await returnToForeground();
+
+  await pressButton('View bill');
+
+  expect(navigationRef.getRootState()?.routes).toMatchObject([{ name: 'Home' }, { name: 'BillDetail' }]);
+});
+
 it('opens the gallery when the camera is denied', async () => {
   const { device } = await openSlipForm();
   device.photoService.requestCameraPermission.mockResolvedValue(false);
@@ -114,6 +127,26 @@ it('explains a photo that cannot be decoded', async () => {
   await pressButton('Gallery');
 
   expect(await screen.findByText(/That photo could not be opened/)).toBeOnTheScreen();
+});
+
+it('disables Send while the replacement of a photo is being compressed', async () => {
+  const { device } = await openSlipForm();
+  await pressButton('Gallery');
+  device.photoService.compressPhoto.mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Choose another');
+
+  expect(screen.getByRole('button', { name: 'Send slip' })).toBeDisabled();
+});
+
+it('does not open the camera while the gallery is opening', async () => {
+  const { device } = await openSlipForm();
+  device.photoService.pickPhotos.mockReturnValue(new Promise(() => {}));
+  await pressButton('Gallery');
+
+  await pressButton('Camera');
+
+  expect(device.photoService.takePhoto).not.toHaveBeenCalled();
 });
 
 it('keeps the form when the disk is full', async () => {
