@@ -20,6 +20,7 @@ import { RepairDetailScreen } from '@/app/repairs/repair-detail';
 import { RepairsScreen } from '@/app/repairs/repairs';
 import { AttachSlipScreen } from '@/app/slips/attach-slip';
 import { AwaitingApprovalScreen } from '@/app/tenancy/awaiting-approval';
+import { ChooseRoomScreen } from '@/app/tenancy/choose-room';
 import { LinkRoomScreen } from '@/app/tenancy/link-room';
 import { UsageScreen } from '@/app/usage/usage';
 
@@ -46,6 +47,7 @@ export function TenantNavigator({
         {!hasRoom && !isPending && (
           <>
             <Stack.Screen name="LinkRoom" component={LinkRoomScreen} />
+            <Stack.Screen name="ChooseRoom" component={ChooseRoomScreen} />
             <Stack.Screen name="PastBills" component={PastBillsScreen} />
           </>
         )}

@@ -12,6 +12,7 @@ export type TabParams = {
 export type TenantStackParams = {
   Home: NavigatorScreenParams<TabParams> | undefined;
   LinkRoom: undefined;
+  ChooseRoom: { propertyCode: string };
   AwaitingApproval: undefined;
   PastBills: undefined;
   BillDetail: { billId: string };
@@ -39,7 +40,7 @@ export type TenantScreenProps<Name extends keyof TenantStackParams> = NativeStac
   Name
 >;
 
-export type TenantNavigation = NativeStackNavigationProp<TenantStackParams>;
+type TenantNavigation = NativeStackNavigationProp<TenantStackParams>;
 
 export function useTenantNavigation(): TenantNavigation {
   return useNavigation<TenantNavigation>();

@@ -3,18 +3,18 @@ import { PROPERTY_CODE_LENGTH } from '@hongdee/contract/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SubmitButton } from '@/app/components/SubmitButton';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { Banner } from '@/app/components/Banner';
 import { Card } from '@/app/components/Card';
 import { CodeField } from '@/app/components/CodeField';
 import { EmptyState } from '@/app/components/EmptyState';
 import { ListRow } from '@/app/components/ListRow';
 import { ScrollBody } from '@/app/components/ScrollBody';
+import { SubmitButton } from '@/app/components/SubmitButton';
 import { useTenantNavigation } from '@/app/navigation/routes';
 import { useUser, useUserQuery } from '@/app/queries/useUser';
 import { RefusalBanners } from '@/app/uploads/RefusalBanners';
 import { useForm } from '@/hooks/useForm';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 import { useLookUpProperty } from './useProperty';
 

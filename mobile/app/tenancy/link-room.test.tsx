@@ -1,6 +1,7 @@
 import type { Room } from '@hongdee/contract/schemas/property';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '@/app/runtime/navigation-ref';
 import { buildRoom } from '@/testing/account-builders';
 import { buildPage, buildPaidBill, buildTenancy, buildUser, PROPERTY_ID } from '@/testing/builders';
 import { FakeApi, throwNetworkError } from '@/testing/fake-api';
@@ -60,7 +61,15 @@ it('returns from the rooms to the code', async () => {
 
   await pressButton('Change code');
 
-  expect(screen.getByLabelText('Property code')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Property code')).toHaveDisplayValue('RK2570');
+});
+
+it("returns from the rooms to the code on the system's back action", async () => {
+  await openRoomList();
+
+  await act(async () => navigationRef.goBack());
+
+  expect(screen.getByLabelText('Property code')).toBeOnTheScreen();
 });
 
 it('groups the rooms by floor, 2 before 10', async () => {

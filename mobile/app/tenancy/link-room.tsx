@@ -1,17 +1,16 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/app/components/Screen';
+import type { TenantScreenProps } from '@/app/navigation/routes';
 import { useUser } from '@/app/queries/useUser';
 
 import { AccountButton } from './AccountButton';
 import { PropertyCodeForm } from './PropertyCodeForm';
-import { RoomPicker } from './RoomPicker';
 
-export function LinkRoomScreen(): ReactElement {
+export function LinkRoomScreen({ navigation }: TenantScreenProps<'LinkRoom'>): ReactElement {
   const { t } = useTranslation();
   const { tenancy } = useUser();
-  const [propertyCode, setPropertyCode] = useState<string | null>(null);
 
   return (
     <Screen
@@ -19,11 +18,7 @@ export function LinkRoomScreen(): ReactElement {
       isRoot={tenancy?.status !== 'rejected'}
       headerAction={<AccountButton />}
     >
-      {propertyCode === null ? (
-        <PropertyCodeForm onFound={setPropertyCode} />
-      ) : (
-        <RoomPicker propertyCode={propertyCode} onChangeCode={() => setPropertyCode(null)} />
-      )}
+      <PropertyCodeForm onFound={(propertyCode) => navigation.navigate('ChooseRoom', { propertyCode })} />
     </Screen>
   );
 }
