@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -44,6 +45,7 @@ export function HomeTabs(): ReactElement {
     <>
       <TabHeader />
       <Tabs.Navigator
+        screenListeners={{ tabPress: () => void selectionAsync() }}
         screenOptions={({ route }) => ({
           headerShown: false,
           title: t(`home.tabs.${route.name}`),
