@@ -25,7 +25,7 @@ export function NotificationSwitchRow({ toggle }: { toggle: NotificationToggle }
     setPendingValue(!savedValue);
     return saveUser({ notifyPrefs: { [toggle]: !savedValue } }).finally(() => setPendingValue(null));
   });
-  const title = t(`profile.notifications.toggles.${toggle}.title`);
+  const title = t(`notifications.channels.${toggle}`);
   const value = pendingValue ?? savedValue;
   const isDisabled = !isOnline || isRunning;
 
@@ -39,7 +39,7 @@ export function NotificationSwitchRow({ toggle }: { toggle: NotificationToggle }
         onPress={toggleValue}
         style={styles.text}
       >
-        <ListRow title={title} details={[t(`profile.notifications.toggles.${toggle}.description`)]} />
+        <ListRow title={title} details={[t(`profile.notifications.descriptions.${toggle}`)]} />
       </Touchable>
       {/* Switch passes its props straight to the native view, which ignores the aria-* names. */}
       <Switch

@@ -21,12 +21,12 @@ export const profile = {
     title: 'Notification settings',
     offline: 'You are offline. Connect to the internet to change these settings.',
     footnote: 'What you turn off still appears under the bell in the app.',
-    toggles: {
-      bills: { title: 'Bills and payments', description: 'New bills, and the result of your slips' },
-      reminders: { title: 'Payment reminders', description: 'Before an unpaid bill is due' },
-      packages: { title: 'Packages', description: 'When a package arrives' },
-      repairs: { title: 'Repairs', description: 'Progress on what you reported' },
-      notices: { title: 'Notices and lease', description: 'Announcements and lease documents' },
+    descriptions: {
+      bills: 'New bills, and the result of your slips',
+      reminders: 'Before an unpaid bill is due',
+      packages: 'When a package arrives',
+      repairs: 'Progress on what you reported',
+      notices: 'Announcements and lease documents',
     },
   },
   signOut: {

@@ -31,7 +31,7 @@ export const home: typeof en.home = {
   greeting: {
     morning: 'สวัสดีตอนเช้า',
     afternoon: 'สวัสดีตอนบ่าย',
-    evening: 'สวัสดีตอนค่ำ',
+    evening: 'สวัสดีตอนเย็น',
   },
 };
 

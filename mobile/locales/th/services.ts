@@ -2,8 +2,8 @@ import type * as en from '../en/services';
 
 export const services: typeof en.services = {
   queuedRepairs: 'รอส่ง {{count}} รายการ',
-  openRepairs_one: 'รอซ่อมเสร็จ {{count}} รายการ',
-  openRepairs_other: 'รอซ่อมเสร็จ {{count}} รายการ',
+  openRepairs_one: 'งานซ่อมค้าง {{count}} รายการ',
+  openRepairs_other: 'งานซ่อมค้าง {{count}} รายการ',
   noOpenRepairs: 'ไม่มีงานซ่อมค้าง',
   viewRepairs: 'ดูรายการแจ้งซ่อม',
   waitingPackages: 'รอรับ {{count}} ชิ้น',
