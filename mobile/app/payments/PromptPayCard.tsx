@@ -63,7 +63,12 @@ export function PromptPayCard({ bill }: { bill: Bill }): ReactElement {
               style={styles.qr}
             />
           ) : (
-            <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.brand} />
+            <ActivityIndicator
+              accessible
+              accessibilityLabel={t('common.loading')}
+              size="large"
+              color={colors.brand}
+            />
           )}
         </View>
         <AppText variant="small" color={colors.textSecondary} isCentered>

@@ -33,7 +33,7 @@ export function CategoryField({ value, isInvalid, onChange }: CategoryFieldProps
         ))}
       </ChipGroup>
       {isInvalid && (
-        <AppText variant="small" aria-live="polite" color={tones.danger.foreground}>
+        <AppText variant="small" accessibilityLiveRegion="polite" color={tones.danger.foreground}>
           {t('repairs.categoryRequired')}
         </AppText>
       )}

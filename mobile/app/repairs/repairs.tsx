@@ -42,7 +42,8 @@ function UnsentRepairs({ queuedRepairs }: { queuedRepairs: UploadItem<RepairPayl
 
 function ListLoadState({ query }: { query: QueryState<unknown> }): ReactElement {
   const { t } = useTranslation();
-  if (!query.error) return <ActivityIndicator aria-label={t('common.loading')} color={colors.brand} />;
+  if (!query.error)
+    return <ActivityIndicator accessible accessibilityLabel={t('common.loading')} color={colors.brand} />;
   return (
     <Banner
       tone="neutral"
