@@ -24,9 +24,14 @@ export interface Form<Values> {
   submitForm: (onValid: (values: Values) => Promise<void>, onInvalid?: () => void) => Promise<void>;
 }
 
-function parseInputs<Values>(parsers: Parsers<Values>, inputs: FieldTexts<Values>) {
+interface ParsedInputs<Values> {
+  values: Partial<Values>;
+  errorMessages: Partial<FieldTexts<Values>>;
+}
+
+function parseInputs<Values>(parsers: Parsers<Values>, inputs: FieldTexts<Values>): ParsedInputs<Values> {
   const values: Partial<Values> = {};
-  const errorMessages: Form<Values>['errorMessages'] = {};
+  const errorMessages: Partial<FieldTexts<Values>> = {};
   for (const name in parsers) {
     const { value, error } = parsers[name](inputs[name]);
     values[name] = value;

@@ -4,11 +4,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardGuard } from '@/app/components/DiscardGuard';
+import { SubmitButton } from '@/app/components/SubmitButton';
 import { TextField } from '@/app/components/TextField';
 import { useAppRuntime } from '@/app/runtime/runtime-context';
 import { registerAccount } from '@/app/services/auth.service';
-import { useLocale } from '@/hooks/useLocale';
 import { type Form, useForm } from '@/hooks/useForm';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useLocale } from '@/hooks/useLocale';
 
 import { type CredentialsDraft, useAuthNavigation } from './auth-routes';
 import {
@@ -18,8 +20,6 @@ import {
   NEXT_KEY_PROPS,
   PHONE_FIELD_PROPS,
 } from './field-props';
-import { SubmitButton } from '@/app/components/SubmitButton';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 interface RegisterValues {
   email: string;

@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/app/components/EmptyState';
 import { Screen } from '@/app/components/Screen';
 import { ScrollBody } from '@/app/components/ScrollBody';
+import { SubmitButton } from '@/app/components/SubmitButton';
 import { TextField } from '@/app/components/TextField';
 import { useAppRuntime } from '@/app/runtime/runtime-context';
 import { requestResetCode } from '@/app/services/auth.service';
 import { useForm } from '@/hooks/useForm';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 import type { AuthScreenProps } from './auth-routes';
 import { EMAIL_FIELD_PROPS } from './field-props';
-import { SubmitButton } from '@/app/components/SubmitButton';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 export function ForgotPasswordScreen({ route, navigation }: AuthScreenProps<'ForgotPassword'>): ReactElement {
   const { t } = useTranslation();

@@ -7,18 +7,18 @@ import { Banner } from '@/app/components/Banner';
 import { CodeField } from '@/app/components/CodeField';
 import { Screen } from '@/app/components/Screen';
 import { ScrollBody } from '@/app/components/ScrollBody';
+import { SubmitButton } from '@/app/components/SubmitButton';
 import { TextField } from '@/app/components/TextField';
 import { showInfoToast, showSuccessToast } from '@/app/components/toast';
 import { reportUnexpectedError } from '@/app/runtime/error-reporting';
 import { useAppRuntime } from '@/app/runtime/runtime-context';
 import { logIn, requestResetCode, resetPassword } from '@/app/services/auth.service';
 import { useForm } from '@/hooks/useForm';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 import type { AuthScreenProps } from './auth-routes';
 import { NEW_PASSWORD_FIELD_PROPS } from './field-props';
 import { ResendButton } from './ResendButton';
-import { SubmitButton } from '@/app/components/SubmitButton';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useSignIn } from './useSignIn';
 
 export function ResetPasswordScreen({ route, navigation }: AuthScreenProps<'ResetPassword'>): ReactElement {

@@ -11,17 +11,17 @@ import { CodeField } from '@/app/components/CodeField';
 import { EmptyState } from '@/app/components/EmptyState';
 import { Screen } from '@/app/components/Screen';
 import { ScrollBody } from '@/app/components/ScrollBody';
+import { SubmitButton } from '@/app/components/SubmitButton';
 import { showInfoToast, showSuccessToast } from '@/app/components/toast';
 import { useAppRuntime } from '@/app/runtime/runtime-context';
 import { getErrorStatus } from '@/app/services/app-error';
 import { resendVerificationCode, verifyRegistration } from '@/app/services/auth.service';
 import type { PendingRegistration } from '@/app/store/preferenceStore';
 import { useForm } from '@/hooks/useForm';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 import { type CredentialsMode, useAuthNavigation } from './auth-routes';
 import { ResendButton } from './ResendButton';
-import { SubmitButton } from '@/app/components/SubmitButton';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useSignIn } from './useSignIn';
 
 function VerificationForm({ registration }: { registration: PendingRegistration }): ReactElement {

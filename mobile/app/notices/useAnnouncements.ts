@@ -1,9 +1,8 @@
 import type { Announcement } from '@hongdee/contract/schemas/announcement';
-import type { Page } from '@hongdee/contract/schemas/common';
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { updateCachedItem } from '@/app/queries/list-cache';
+import { listCachedItems, updateCachedItem } from '@/app/queries/list-cache';
 import { queryKeys } from '@/app/queries/query-keys';
 import type { ListQueryState } from '@/app/queries/query-state';
 import { useListQuery } from '@/app/queries/useListQuery';
@@ -13,10 +12,9 @@ import { fetchAnnouncements, markAnnouncementRead } from '@/app/services/announc
 
 /** Ignores a read of another event time, because rescheduling makes an announcement unread. */
 function findCachedReadTime(queryClient: QueryClient, { id, startsAt, endsAt }: Announcement): string | null {
-  const cachedAnnouncement = queryClient
-    .getQueryData<InfiniteData<Page<Announcement>>>(queryKeys.announcements)
-    ?.pages.flatMap((page) => page.items)
-    .find((item) => item.id === id && item.startsAt === startsAt && item.endsAt === endsAt);
+  const cachedAnnouncement = listCachedItems<Announcement>(queryClient, queryKeys.announcements).find(
+    (item) => item.id === id && item.startsAt === startsAt && item.endsAt === endsAt,
+  );
   return cachedAnnouncement?.readAt ?? null;
 }
 

@@ -1,9 +1,9 @@
-import type { Page } from '@hongdee/contract/schemas/common';
 import type { Notification } from '@hongdee/contract/schemas/notification';
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { PushEvent } from '@/app/device/push-service';
+import { listCachedItems } from '@/app/queries/list-cache';
 import { queryKeys } from '@/app/queries/query-keys';
 import { useUser } from '@/app/queries/useUser';
 import { runInBackground } from '@/app/runtime/error-reporting';
@@ -23,11 +23,10 @@ function findUnreadEntry(
   queryClient: QueryClient,
   { type, resourceId }: PushEvent,
 ): Notification | undefined {
-  const inbox = queryClient.getQueryData<InfiniteData<Page<Notification>>>(queryKeys.notifications);
-  const entries = inbox?.pages
-    .flatMap((page) => page.items)
-    .filter((entry) => isUnread(entry) && entry.type === type && entry.resourceId === resourceId);
-  return entries?.length === 1 ? entries[0] : undefined;
+  const entries = listCachedItems<Notification>(queryClient, queryKeys.notifications).filter(
+    (entry) => isUnread(entry) && entry.type === type && entry.resourceId === resourceId,
+  );
+  return entries.length === 1 ? entries[0] : undefined;
 }
 
 /** Refreshes the data that a push reports, and opens its screen after a tap. */

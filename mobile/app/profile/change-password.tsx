@@ -8,18 +8,18 @@ import {
   NEW_PASSWORD_FIELD_PROPS,
   NEXT_KEY_PROPS,
 } from '@/app/auth/field-props';
-import { SubmitButton } from '@/app/components/SubmitButton';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { Banner } from '@/app/components/Banner';
 import { DiscardGuard } from '@/app/components/DiscardGuard';
 import { Screen } from '@/app/components/Screen';
 import { ScrollBody } from '@/app/components/ScrollBody';
+import { SubmitButton } from '@/app/components/SubmitButton';
 import { TextField } from '@/app/components/TextField';
 import { showSuccessToast } from '@/app/components/toast';
 import type { TenantScreenProps } from '@/app/navigation/routes';
 import { useUserRuntime } from '@/app/runtime/runtime-context';
 import { changePassword } from '@/app/services/user.service';
 import { useForm } from '@/hooks/useForm';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 export function ChangePasswordScreen({ navigation }: TenantScreenProps<'ChangePassword'>): ReactElement {
   const { t } = useTranslation();

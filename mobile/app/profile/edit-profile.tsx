@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NAME_FIELD_PROPS, NEXT_KEY_PROPS, PHONE_FIELD_PROPS } from '@/app/auth/field-props';
-import { SubmitButton } from '@/app/components/SubmitButton';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { DiscardGuard } from '@/app/components/DiscardGuard';
 import { Screen } from '@/app/components/Screen';
 import { ScrollBody } from '@/app/components/ScrollBody';
+import { SubmitButton } from '@/app/components/SubmitButton';
 import { TextField } from '@/app/components/TextField';
 import { showSuccessToast } from '@/app/components/toast';
 import type { TenantScreenProps } from '@/app/navigation/routes';
@@ -16,6 +15,7 @@ import { useApiAction } from '@/app/queries/useApiAction';
 import { useUser } from '@/app/queries/useUser';
 import { updateUser } from '@/app/services/user.service';
 import { useForm } from '@/hooks/useForm';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 import { formatPhone } from './profile-text';
 

@@ -5,6 +5,11 @@ export interface ListItem {
   id: string;
 }
 
+export function listCachedItems<Item>(queryClient: QueryClient, queryKey: QueryKey): Item[] {
+  const data = queryClient.getQueryData<InfiniteData<Page<Item>>>(queryKey);
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
 function updatePages<Item>(
   queryClient: QueryClient,
   queryKey: QueryKey,

@@ -13,7 +13,7 @@ const DRAFT_FORMAT_VERSION = 1;
 // `FileStore` deletes only directories, so each photo has its own.
 const PHOTO_PATH_SUFFIX = '/photo.jpg';
 
-export interface RepairDraft {
+interface RepairDraft {
   /** Empty until the user chooses one. */
   category: string;
   description: string;

@@ -16,7 +16,7 @@ export interface HttpOptions {
 }
 
 /** Resolves to a valid access token other than `rejectedToken`. */
-export type AccessTokenSource = (rejectedToken?: string) => Promise<string>;
+type AccessTokenSource = (rejectedToken?: string) => Promise<string>;
 
 /** Returns undefined for a body that is not the API's, such as the error page of a proxy. */
 function parseErrorBody(data: unknown): ErrorResponse | undefined {

@@ -10,14 +10,14 @@ import type { UploadItem, UploadRefusal } from './upload-item';
 /** A later format must migrate this one in `loadUploadStore`: the queue holds the only copy of its items. */
 const QUEUE_FORMAT_VERSION = 1;
 
-export interface StoredUploads {
+interface StoredUploads {
   items: UploadItem[];
   refusals: UploadRefusal[];
   /** The stored queue was corrupt, and the user has not yet dismissed the message about it. */
   hasLostItems: boolean;
 }
 
-export interface UploadState extends StoredUploads {
+interface UploadState extends StoredUploads {
   /** `progress` is a fraction from 0 to 1. */
   activeUpload: { itemId: string; progress: number } | null;
 }
