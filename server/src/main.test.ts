@@ -1,50 +1,20 @@
 import { once } from 'node:events';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { Agent, request } from 'node:http';
 import { createServer } from 'node:net';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { ApiClient } from '@hongdee/dev/clients/api-client';
-import { createTemporaryDatabase } from '@hongdee/dev/database';
-import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { createConnectionPool, createDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
-import { spawnEntryPoint } from './testing/entry-process';
-import { startMockGateway } from './testing/mock-gateway';
-import { startSmtpListener } from './testing/smtp-listener';
+import { spawnEntryPoint, WAIT_OPTIONS } from './testing/entry-process';
+import { database, environment, smtpListener } from './testing/production-environment';
 
-const WAIT_OPTIONS = { timeout: 40_000 };
 const REGISTRATION = { email: 'tenant@example.com', password: 'test-password', displayName: 'ผู้เช่าทดสอบ' };
 
-const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
-const database = createDatabase(createConnectionPool(databaseUrl));
-const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'hongdee-media-'));
-const smtpListener = await startSmtpListener();
-const gateway = await startMockGateway();
-
-afterAll(async () => {
-  await Promise.all([
-    smtpListener.stop(),
-    gateway.stop(),
-    database.destroy(),
-    rm(mediaDirectory, { recursive: true }),
-  ]);
-  await dropDatabase();
-});
-
 function spawnServer(variables) {
-  const server = spawnEntryPoint('main', {
-    DATABASE_URL: databaseUrl,
-    JWT_SECRET: 'x'.repeat(32),
-    SMTP_URL: smtpListener.url,
-    MAIL_FROM: 'no-reply@example.com',
-    PUSH_GATEWAY_URL: gateway.url,
-    MEDIA_DIRECTORY: mediaDirectory,
-    PORT: '0',
-    ...variables,
-  });
+  const server = spawnEntryPoint('main', { ...environment, ...variables });
   onTestFinished(async () => {
     server.childProcess.kill('SIGKILL');
     await server.result;
@@ -52,13 +22,9 @@ function spawnServer(variables) {
   return server;
 }
 
-function waitForLog({ output }, pattern) {
-  return vi.waitUntil(() => pattern.exec(output.stdout)?.[0], WAIT_OPTIONS);
-}
-
 async function startServer() {
   const server = spawnServer();
-  return { ...server, apiUrl: await waitForLog(server, /http:\/\/127\.0\.0\.1:\d+/) };
+  return { ...server, apiUrl: await server.waitForApiUrl() };
 }
 
 /** Returns the port of a loopback server that closes every connection. */
@@ -88,10 +54,10 @@ describe('the production server', () => {
       agent: new Agent({ keepAlive: true }),
     });
     pendingRequest.flushHeaders();
-    await waitForLog(server, /incoming request/);
+    await server.waitForLog(/incoming request/);
 
     server.childProcess.kill('SIGTERM');
-    await waitForLog(server, /Shutting down/);
+    await server.waitForLog(/Shutting down/);
     const [response] = await once(pendingRequest.end('{"email":"unknown@example.com"}'), 'response');
 
     expect(response.resume().statusCode).toBe(202);
@@ -131,7 +97,7 @@ describe('the production server', () => {
   });
 
   it('reports a media directory that cannot be created in one line', async () => {
-    const filePath = path.join(mediaDirectory, 'file');
+    const filePath = path.join(environment.MEDIA_DIRECTORY, 'file');
     await writeFile(filePath, '');
 
     const { result } = spawnServer({ MEDIA_DIRECTORY: filePath });

@@ -3,12 +3,13 @@ import { describe, expect, it } from 'vitest';
 import { MANAGEMENT_ACCESS, PUBLIC_ACCESS, TENANT_ACCESS } from './testing/access-table';
 import { MANAGEMENT_SAMPLES } from './testing/management-samples';
 import { PUBLIC_SAMPLES } from './testing/public-samples';
-import { createAccessToken, type SampleRequest, sendRequest, type Tenant } from './testing/sample-request';
+import { type SampleRequest, sendRequest, type Tenant } from './testing/sample-request';
 import { TENANT_SAMPLES } from './testing/tenant-samples';
 import { createSession, revokeSession } from '../auth/session.service';
 import { rotateApiKey } from '../properties/property.service';
 import { buildServer } from '../server';
 import {
+  createAccessToken,
   createApprovedTenant,
   createFormerTenant,
   createLandlord,

@@ -13,9 +13,9 @@ import { TEST_BILL } from '@hongdee/dev/fixtures/test-data';
 import { describe, expect, it } from 'vitest';
 
 import { MAX_JSON_DEPTH } from './body-parsers';
-import { apiUrl, publicClient, registerTenant } from './testing/production-server';
+import { apiUrl, publicClient, registerTenant, REQUESTS_PER_USER } from './testing/production-server';
 import { createImage } from '../media/testing/sample-files';
-import { RATE_LIMITS, REQUEST_RATE_LIMITS } from '../rate-limits/rate-limits';
+import { RATE_LIMITS } from '../rate-limits/rate-limits';
 import { countOutcomes, REQUEST_COUNT, startConcurrently } from '../testing/concurrent-requests';
 
 const WIDE_IMAGE = await createImage(MAX_IMAGE_SIDE_PIXELS + 1, 1)
@@ -116,12 +116,11 @@ describe('a production process under a heap cap', () => {
 
   it('refuses the requests past the rate limit', async () => {
     const { tenantClient } = await registerTenant();
-    const { points } = REQUEST_RATE_LIMITS.requestsPerUser;
 
-    const outcomes = await countOutcomesPastLimit(points, () => tenantClient.listPackages());
+    const outcomes = await countOutcomesPastLimit(REQUESTS_PER_USER, () => tenantClient.listPackages());
 
     // The room request of registerTenant used one point.
-    expect(outcomes).toEqual({ succeeded: points - 1, RATE_LIMITED: REQUEST_COUNT + 1 });
+    expect(outcomes).toEqual({ succeeded: REQUESTS_PER_USER - 1, RATE_LIMITED: REQUEST_COUNT + 1 });
   });
 
   it.each([

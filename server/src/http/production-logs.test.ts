@@ -1,17 +1,16 @@
 import { describe, expect, it } from 'vitest';
 
 import {
-  jwtSecret,
   PASSWORD,
   publicClient,
   receiveCode,
   registerTenant,
   serverProcess,
-  waitForLog,
 } from './testing/production-server';
+import { environment } from '../testing/production-environment';
 
 function waitForResponseLog({ headers }) {
-  return waitForLog(new RegExp(`"reqId":"${headers['x-request-id']}","res"`));
+  return serverProcess.waitForLog(new RegExp(`"reqId":"${headers['x-request-id']}","res"`));
 }
 
 describe('the log of a production process', () => {
@@ -50,7 +49,16 @@ describe('the log of a production process', () => {
       ...Object.values(refreshedTokens),
       ...Object.values(loginTokens),
     ];
-    const secrets = [...tokens, PASSWORD, verificationCode, resetCode, deviceToken, apiKey, jwtSecret, email];
+    const secrets = [
+      ...tokens,
+      PASSWORD,
+      verificationCode,
+      resetCode,
+      deviceToken,
+      apiKey,
+      environment.JWT_SECRET,
+      email,
+    ];
     // Digits next to a match make it part of a timestamp or a duration, not a code.
     expect(secrets.filter((secret) => new RegExp(`(?<!\\d)${secret}(?!\\d)`).test(stdout + stderr))).toEqual(
       [],

@@ -7,8 +7,10 @@ import { addYears } from 'date-fns/addYears';
 
 import { apiUrl, app, clock, database } from './test-server';
 import { signAccessToken } from '../auth/access-token';
+import type { Session } from '../auth/session.repository';
 import { createId } from '../database/ids';
 import { createProperty } from '../properties/property.service';
+import { insertUser } from '../users/user.repository';
 
 export type Landlord = Awaited<ReturnType<typeof createLandlord>>;
 
@@ -17,39 +19,26 @@ export async function createLandlord() {
   return { ...credentials, managementClient: new ManagementClient(apiUrl, credentials.apiKey) };
 }
 
+export function createAccessToken(session: Session) {
+  return signAccessToken(app.jwt, session, clock.now());
+}
+
 /** Inserts a user with no usable password. The client signs a token per request, so it follows the clock. */
 export async function createSignedInUser() {
-  const userId = createId();
   const sessionId = createId();
-  const email = `${userId}@example.com`;
+  const email = `${createId()}@example.com`;
   const createdAt = clock.now();
-  const notifyPrefs = JSON.stringify({
-    bills: true,
-    reminders: true,
-    packages: true,
-    repairs: true,
-    notices: true,
-  });
-  await database
-    .insertInto('users')
-    .values({
-      id: userId,
-      email,
-      passwordHash: '',
-      displayName: 'ผู้เช่าทดสอบ',
-      locale: 'th',
-      notifyPrefs,
-      createdAt,
-    })
-    .execute();
+  const userId = await insertUser(
+    database,
+    { email, passwordHash: '', displayName: 'ผู้เช่าทดสอบ', phone: null, locale: 'th' },
+    createdAt,
+  );
   await database
     .insertInto('sessions')
     .values({ id: sessionId, userId, createdAt, expiresAt: addYears(createdAt, 5) })
     .execute();
 
-  const tenantClient = new TenantClient(apiUrl, () =>
-    signAccessToken(app.jwt, { sessionId, userId }, clock.now()),
-  );
+  const tenantClient = new TenantClient(apiUrl, () => createAccessToken({ sessionId, userId }));
   return { userId, sessionId, email, tenantClient };
 }
 

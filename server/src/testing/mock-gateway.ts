@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 
 const MAX_NOTIFICATION_COUNT = 100;
 
-export interface GatewayNotification {
+interface GatewayNotification {
   notif_id: string;
   tokens: [string];
   platform: number;

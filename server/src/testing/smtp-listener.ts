@@ -7,7 +7,7 @@ import { SMTPServer } from 'smtp-server';
 import type { EmailMessage } from '../emails/email-sender';
 
 /** `from` and `to` are those of the envelope. Several recipients are joined by a space. */
-export interface ReceivedEmail extends EmailMessage {
+interface ReceivedEmail extends EmailMessage {
   from: string;
 }
 

@@ -1,60 +1,34 @@
 // A test file that imports this module gets one production process, under a heap cap and logging at every level.
-import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import { ApiClient } from '@hongdee/dev/clients/api-client';
 import { ManagementClient } from '@hongdee/dev/clients/management-client';
 import { TenantClient } from '@hongdee/dev/clients/tenant-client';
-import { createTemporaryDatabase } from '@hongdee/dev/database';
 import { TEST_PROPERTY } from '@hongdee/dev/fixtures/test-data';
 import { afterAll, vi } from 'vitest';
 
-import { createConnectionPool, createDatabase } from '../../database/connection';
 import { createId } from '../../database/ids';
 import { createProperty } from '../../properties/property.service';
-import { spawnEntryPoint } from '../../testing/entry-process';
-import { startMockGateway } from '../../testing/mock-gateway';
-import { startSmtpListener } from '../../testing/smtp-listener';
+import { spawnEntryPoint, WAIT_OPTIONS } from '../../testing/entry-process';
+import { database, environment, smtpListener } from '../../testing/production-environment';
 
 const HEAP_CAP_MEBIBYTES = 128;
-const WAIT_OPTIONS = { timeout: 40_000 };
 
+/** Above the daily upload limit, which a test also reaches. */
+export const REQUESTS_PER_USER = 300;
 export const PASSWORD = 'test-password';
-export const jwtSecret = randomBytes(32).toString('hex');
 
-const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
-const database = createDatabase(createConnectionPool(databaseUrl));
-const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'hongdee-media-'));
-const smtpListener = await startSmtpListener();
-const gateway = await startMockGateway();
-
-export const serverProcess = spawnEntryPoint('main', {
+export const serverProcess = spawnEntryPoint('http/testing/rate-limited-entry', {
+  ...environment,
   NODE_OPTIONS: `--max-old-space-size=${HEAP_CAP_MEBIBYTES}`,
-  DATABASE_URL: databaseUrl,
-  JWT_SECRET: jwtSecret,
-  SMTP_URL: smtpListener.url,
-  MAIL_FROM: 'no-reply@example.com',
-  PUSH_GATEWAY_URL: gateway.url,
-  MEDIA_DIRECTORY: mediaDirectory,
-  PORT: '0',
   LOG_LEVEL: 'trace',
+  REQUESTS_PER_USER: String(REQUESTS_PER_USER),
 });
 
 afterAll(async () => {
   serverProcess.childProcess.kill('SIGKILL');
   await serverProcess.result;
-  await Promise.all([smtpListener.stop(), gateway.stop(), database.destroy()]);
-  await rm(mediaDirectory, { recursive: true });
-  await dropDatabase();
 });
 
-export function waitForLog(pattern: RegExp) {
-  return vi.waitUntil(() => pattern.exec(serverProcess.output.stdout)?.[0], WAIT_OPTIONS);
-}
-
-export const apiUrl = await waitForLog(/http:\/\/127\.0\.0\.1:\d+/);
+export const apiUrl = await serverProcess.waitForApiUrl();
 export const publicClient = new ApiClient(apiUrl);
 
 /** Takes the next e-mail from the listener, and returns its code. */

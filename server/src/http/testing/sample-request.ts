@@ -1,9 +1,7 @@
 import type { InjectOptions } from 'fastify';
 
-import { signAccessToken } from '../../auth/access-token';
-import type { Session } from '../../auth/session.repository';
-import type { createPendingTenant } from '../../testing/fixtures';
-import { app, clock } from '../../testing/test-server';
+import { createAccessToken, type createPendingTenant } from '../../testing/fixtures';
+import { app } from '../../testing/test-server';
 
 export type Tenant = Awaited<ReturnType<typeof createPendingTenant>>;
 
@@ -34,10 +32,6 @@ export function defineSample<Owner extends Tenant>(
     const owner = await createOwner();
     return { owner, ...(await buildRequest(owner)) };
   };
-}
-
-export function createAccessToken(session: Session) {
-  return signAccessToken(app.jwt, session, clock.now());
 }
 
 export function getRightfulToken(route: string, { owner }: SampleRequest) {
