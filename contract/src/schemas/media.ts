@@ -8,7 +8,7 @@ export const tenantUploadQuerySchema = z.object({ purpose: tenantMediaPurposeSch
 export type TenantMediaPurpose = z.output<typeof tenantUploadQuerySchema>['purpose'];
 
 export const managementUploadQuerySchema = z.object({ purpose: z.enum(['package', 'meter', 'lease']) });
-export type ManagementMediaPurpose = z.output<typeof managementUploadQuerySchema>['purpose'];
+type ManagementMediaPurpose = z.output<typeof managementUploadQuerySchema>['purpose'];
 
 export type MediaPurpose = TenantMediaPurpose | ManagementMediaPurpose;
 
@@ -24,6 +24,8 @@ export const mediaParamsSchema = z.object({
 });
 
 const binarySchema = z.unknown().meta({ type: 'string', format: 'binary' });
+
+export const uploadBodySchema = z.object({ file: binarySchema });
 
 interface FileResponseSchema {
   description: string;

@@ -1,5 +1,6 @@
 import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import { errorResponseSchema } from '@hongdee/contract/schemas/common';
+import { uploadBodySchema } from '@hongdee/contract/schemas/media';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { OpenAPIV3_1 } from 'openapi-types';
 
@@ -18,6 +19,10 @@ const transformRoute: SwaggerTransform = (document) => {
     ...document,
     schema: {
       ...document.schema,
+      // An upload route declares no body schema, because its handler reads the body.
+      body: document.schema.consumes?.includes('multipart/form-data')
+        ? uploadBodySchema
+        : document.schema.body,
       tags: [access === 'management' ? 'Management' : 'Tenant'],
       security: getSecurityRequirements(access),
       response: { ...(document.schema.response as object), default: errorResponseSchema },

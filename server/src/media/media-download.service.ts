@@ -7,6 +7,7 @@ import type { Database } from '../database/connection';
 import type { PropertyOwner } from '../database/owner';
 import type { MediaTable } from '../database/tables/media';
 import { ApiError } from '../http/api-error';
+import type { FileResponse } from '../http/file-response';
 
 interface TenantReader {
   userId: string;
@@ -15,11 +16,6 @@ interface TenantReader {
 }
 
 type MediaReader = TenantReader | PropertyOwner;
-
-export interface MediaFile {
-  content: Buffer;
-  contentType: string;
-}
 
 /** The files of a bill, which stays readable after its tenancy ends. */
 const BILL_PURPOSES: MediaPurpose[] = ['slip', 'meter'];
@@ -37,7 +33,7 @@ export async function getMediaFile(
   { database, mediaStorage }: ServerContext,
   reader: MediaReader,
   mediaKey: string,
-): Promise<MediaFile> {
+): Promise<FileResponse> {
   const media = await findMedia(database, mediaKey);
   if (media && (await canReadMedia(database, reader, media))) {
     const content = await mediaStorage.readFile(media.mediaKey);

@@ -6,6 +6,7 @@ import { attachMedia, detachMedia } from './media-reference.repository';
 import type { MediaStorage } from './media-storage';
 import { storeUpload } from './media-upload.service';
 import { expireUnreferencedUploads } from './media.repository';
+import { buildIncomingFile } from './testing/sample-files';
 import { createId } from '../database/ids';
 import { runTransaction } from '../database/transaction';
 import { createApprovedTenant, createSubmittedSlip, createUnpaidBill } from '../testing/fixtures';
@@ -33,7 +34,7 @@ async function createUnattachedUpload() {
 async function createUploadInput() {
   const { userId, landlord } = await createApprovedTenant();
   return {
-    content: SAMPLE_IMAGE,
+    file: buildIncomingFile(SAMPLE_IMAGE),
     purpose: 'repair',
     propertyId: landlord.propertyId,
     uploaderUserId: userId,

@@ -6,13 +6,14 @@ import type { ServerContext } from '../context';
 import { CONTENT_TYPES, detectExtension, type FileExtension, isCompletePdf } from './file-format';
 import { normalizeImage } from './image-normalization';
 import { insertMedia, markMediaStored } from './media.repository';
+import type { IncomingFile } from './multipart-upload';
 import { readSlipReference, type SlipReference } from './slip-qr';
 import { createUploadQueue } from './upload-queue';
 import { createId } from '../database/ids';
 import { ApiError } from '../http/api-error';
 
 interface Upload {
-  content: Buffer;
+  file: IncomingFile;
   purpose: MediaPurpose;
   propertyId: string;
   uploaderUserId: string | null;
@@ -26,13 +27,22 @@ interface PreparedFile {
 
 // Separate queues keep a landlord's large photos from delaying slips. Together they use three of Node's
 // four I/O threads, which leaves one for file access and password hashing.
-const enqueueTenantUpload = createUploadQueue({ concurrency: 2, maxQueuedBytes: 50 * MAX_IMAGE_BYTES });
+const enqueueTenantUpload = createUploadQueue({
+  maxQueuedBytes: 50 * MAX_IMAGE_BYTES,
+  concurrencyPerCaller: 4,
+  processingConcurrency: 2,
+});
 const enqueueManagementUpload = createUploadQueue({
-  concurrency: 1,
   maxQueuedBytes: 5 * MAX_MANAGEMENT_FILE_BYTES,
+  concurrencyPerCaller: 2,
+  processingConcurrency: 1,
 });
 
-async function prepareFile({ content, purpose }: Upload, logger: FastifyBaseLogger): Promise<PreparedFile> {
+async function prepareFile(
+  content: Buffer,
+  purpose: MediaPurpose,
+  logger: FastifyBaseLogger,
+): Promise<PreparedFile> {
   const extension = detectExtension(content);
   if (extension === undefined || (extension === 'pdf' && purpose !== 'lease')) {
     const formats = purpose === 'lease' ? 'JPEG, PNG or PDF' : 'JPEG or PNG';
@@ -74,15 +84,17 @@ async function storeFile(
   return { key: mediaKey };
 }
 
-/** The upload stays in its queue until it is stored, so slow storage cannot fill the memory. */
+/** Reads and stores the file inside its queue, so neither slow clients nor slow storage can fill the memory. */
 export function storeUpload(
   context: ServerContext,
   upload: Upload,
   logger: FastifyBaseLogger,
 ): Promise<UploadedMedia> {
-  const enqueueUpload = isTenantMediaPurpose(upload.purpose) ? enqueueTenantUpload : enqueueManagementUpload;
-  return enqueueUpload(upload.content.length, async (limitConcurrency) => {
-    const file = await limitConcurrency(() => prepareFile(upload, logger));
-    return storeFile(context, upload, file);
+  const { file, purpose, propertyId, uploaderUserId } = upload;
+  const enqueueUpload = isTenantMediaPurpose(purpose) ? enqueueTenantUpload : enqueueManagementUpload;
+  return enqueueUpload(uploaderUserId ?? propertyId, file.maxByteCount, async (limitProcessing) => {
+    const content = await file.readContent();
+    const preparedFile = await limitProcessing(() => prepareFile(content, purpose, logger));
+    return storeFile(context, upload, preparedFile);
   });
 }

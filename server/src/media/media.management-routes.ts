@@ -9,32 +9,28 @@ import {
 import type { ServerContext } from '../context';
 import { getMediaFile } from './media-download.service';
 import { storeUpload } from './media-upload.service';
-import { createUploadParser, UPLOAD_REQUEST_SCHEMA } from './multipart-upload';
+import { getIncomingFile } from './multipart-upload';
 import type { AppInstance } from '../http/app-instance';
+import { sendFile } from '../http/file-response';
 
 export function registerMediaManagementRoutes(app: AppInstance, context: ServerContext): void {
   app.post(
     '/management/media',
     {
       config: { access: 'management' },
-      preValidation: createUploadParser(MAX_MANAGEMENT_FILE_BYTES),
       schema: {
         summary: 'Upload a package photo, a meter photo or a lease file',
         description: `JPEG or PNG, or PDF for a lease; at most ${MAX_MANAGEMENT_FILE_BYTES} bytes. Images are downscaled.`,
         querystring: managementUploadQuerySchema,
-        ...UPLOAD_REQUEST_SCHEMA,
+        consumes: ['multipart/form-data'],
         response: { 201: uploadedMediaSchema },
       },
     },
     async (request, reply) => {
       const { propertyId } = request.property;
+      const file = getIncomingFile(request, MAX_MANAGEMENT_FILE_BYTES);
       await context.rateLimiter.consumePoint('uploadsPerProperty', propertyId);
-      const upload = {
-        content: request.body.file,
-        purpose: request.query.purpose,
-        propertyId,
-        uploaderUserId: null,
-      };
+      const upload = { file, purpose: request.query.purpose, propertyId, uploaderUserId: null };
       return reply.status(201).send(await storeUpload(context, upload, request.log));
     },
   );
@@ -49,9 +45,7 @@ export function registerMediaManagementRoutes(app: AppInstance, context: ServerC
         response: { 200: mediaFileSchema },
       },
     },
-    async (request, reply) => {
-      const { content, contentType } = await getMediaFile(context, request.property, request.params['*']);
-      return reply.type(contentType).send(content);
-    },
+    ({ property, params }, reply) =>
+      sendFile(reply, property.propertyId, () => getMediaFile(context, property, params['*'])),
   );
 }

@@ -9,32 +9,28 @@ import {
 import type { ServerContext } from '../context';
 import { getMediaFile } from './media-download.service';
 import { storeUpload } from './media-upload.service';
-import { createUploadParser, UPLOAD_REQUEST_SCHEMA } from './multipart-upload';
+import { getIncomingFile } from './multipart-upload';
 import type { AppInstance } from '../http/app-instance';
+import { sendFile } from '../http/file-response';
 
 export function registerMediaRoutes(app: AppInstance, context: ServerContext): void {
   app.post(
     '/media',
     {
       config: { access: 'tenancy' },
-      preValidation: createUploadParser(MAX_IMAGE_BYTES),
       schema: {
         summary: 'Upload a slip or a repair photo',
         description: `JPEG or PNG, at most ${MAX_IMAGE_BYTES} bytes and ${MAX_IMAGE_SIDE_PIXELS} pixels per side.`,
         querystring: tenantUploadQuerySchema,
-        ...UPLOAD_REQUEST_SCHEMA,
+        consumes: ['multipart/form-data'],
         response: { 201: uploadedMediaSchema },
       },
     },
     async (request, reply) => {
       const { propertyId, userId } = request.tenancy;
+      const file = getIncomingFile(request, MAX_IMAGE_BYTES);
       await context.rateLimiter.consumePoint('uploadsPerUser', userId);
-      const upload = {
-        content: request.body.file,
-        purpose: request.query.purpose,
-        propertyId,
-        uploaderUserId: userId,
-      };
+      const upload = { file, purpose: request.query.purpose, propertyId, uploaderUserId: userId };
       return reply.status(201).send(await storeUpload(context, upload, request.log));
     },
   );
@@ -50,10 +46,9 @@ export function registerMediaRoutes(app: AppInstance, context: ServerContext): v
         response: { 200: mediaFileSchema },
       },
     },
-    async (request, reply) => {
+    (request, reply) => {
       const reader = { userId: request.session.userId, tenancy: request.tenancy };
-      const { content, contentType } = await getMediaFile(context, reader, request.params['*']);
-      return reply.type(contentType).send(content);
+      return sendFile(reply, reader.userId, () => getMediaFile(context, reader, request.params['*']));
     },
   );
 }

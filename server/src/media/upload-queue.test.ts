@@ -4,17 +4,20 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { createUploadQueue } from './upload-queue';
 
+const QUEUE_OPTIONS = { maxQueuedBytes: 100, concurrencyPerCaller: 3, processingConcurrency: 2 };
+const CALLER_ID = 'caller';
+
 function waitForever() {
   return new Promise(() => {});
 }
 
 describe('createUploadQueue', () => {
-  it('runs at most `concurrency` limited operations at once', async () => {
-    const enqueueUpload = createUploadQueue({ concurrency: 2, maxQueuedBytes: 100 });
+  it('runs at most `processingConcurrency` limited operations at once', async () => {
+    const enqueueUpload = createUploadQueue(QUEUE_OPTIONS);
     const operation = vi.fn(waitForever);
 
     for (let index = 0; index < 3; index++) {
-      void enqueueUpload(10, (limitConcurrency) => limitConcurrency(operation));
+      void enqueueUpload(CALLER_ID, 10, (limitProcessing) => limitProcessing(operation));
     }
     await setImmediate();
 
@@ -22,19 +25,21 @@ describe('createUploadQueue', () => {
   });
 
   it('refuses a task that exceeds maxQueuedBytes', async () => {
-    const enqueueUpload = createUploadQueue({ concurrency: 1, maxQueuedBytes: 100 });
-    void enqueueUpload(100, waitForever);
+    const enqueueUpload = createUploadQueue(QUEUE_OPTIONS);
+    void enqueueUpload(CALLER_ID, 100, waitForever);
 
-    await expect(enqueueUpload(1, waitForever)).rejects.toMatchObject({
+    await expect(enqueueUpload(CALLER_ID, 1, waitForever)).rejects.toMatchObject({
       code: 'SERVICE_UNAVAILABLE',
       retryAfterSeconds: 5,
     });
   });
 
   it('frees the bytes of a failed task', async () => {
-    const enqueueUpload = createUploadQueue({ concurrency: 1, maxQueuedBytes: 100 });
-    await Promise.allSettled([enqueueUpload(100, () => Promise.reject(new Error('Decoding failed.')))]);
+    const enqueueUpload = createUploadQueue(QUEUE_OPTIONS);
+    await Promise.allSettled([
+      enqueueUpload(CALLER_ID, 100, () => Promise.reject(new Error('Decoding failed.'))),
+    ]);
 
-    expect(await enqueueUpload(100, () => Promise.resolve('result'))).toBe('result');
+    expect(await enqueueUpload(CALLER_ID, 100, () => Promise.resolve('result'))).toBe('result');
   });
 });

@@ -5,6 +5,7 @@ import { createFileResponseSchema } from '@hongdee/contract/schemas/media';
 import type { ServerContext } from '../context';
 import { createPaymentQr } from './payment-qr.service';
 import type { AppInstance } from '../http/app-instance';
+import { sendFile } from '../http/file-response';
 
 export function registerPaymentQrRoutes(app: AppInstance, context: ServerContext): void {
   app.get(
@@ -20,9 +21,10 @@ export function registerPaymentQrRoutes(app: AppInstance, context: ServerContext
         },
       },
     },
-    async (request, reply) => {
-      const image = await createPaymentQr(context, request.session, request.params.id, request.query.amount);
-      return reply.type('image/png').send(image);
-    },
+    ({ session, params, query }, reply) =>
+      sendFile(reply, session.userId, async () => ({
+        content: await createPaymentQr(context, session, params.id, query.amount),
+        contentType: 'image/png',
+      })),
   );
 }

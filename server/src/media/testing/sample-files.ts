@@ -7,3 +7,7 @@ export const SAMPLE_PDF = Buffer.from(
 export function createImage(width: number, height: number) {
   return sharp({ create: { width, height, channels: 3, background: 'teal' } });
 }
+
+export function buildIncomingFile(content: Buffer) {
+  return { maxByteCount: content.length, readContent: () => Promise.resolve(content) };
+}
