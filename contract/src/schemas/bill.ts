@@ -7,9 +7,9 @@ import {
   dateSchema,
   deletedAtSchema,
   idSchema,
+  nonNegativeAmountInputSchema,
   pageQuerySchema,
   periodSchema,
-  positiveAmountInputSchema,
   timestampSchema,
 } from './common';
 import { bankAccountSchema } from './property';
@@ -74,5 +74,5 @@ export type IssueBillBody = z.input<typeof issueBillSchema>;
 export type IssueBillInput = z.output<typeof issueBillSchema>;
 
 export const paymentQrQuerySchema = z.object({
-  amount: positiveAmountInputSchema.describe("Must equal the bill's amountDue."),
+  amount: nonNegativeAmountInputSchema.describe("Must equal the bill's amountDue."),
 });

@@ -85,12 +85,23 @@ describe('dates sent to the API', () => {
     expect(getLastMessage(dateSchema, '0001-01-01')).toContain('outside');
   });
 
-  it('refuses a timestamp without an offset', () => {
-    expect(getLastMessage(timestampSchema, '2027-01-05T10:00:00')).toContain('offset');
-  });
+  it.each(['2027-01-05T10:00:00', '2027-01-05T10:00', '2027-01-05', '2027-02-30T10:00+07'])(
+    'names the expected form for the timestamp %s',
+    (input) => {
+      expect(getLastMessage(timestampSchema, input)).toContain('offset');
+    },
+  );
 
-  it('applies the offset of a timestamp', () => {
-    expect(timestampSchema.parse('2027-01-05T00:30:00+07:00')).toEqual(new Date('2027-01-04T17:30:00Z'));
+  it.each([
+    '2027-01-05T00:30:00+07:00',
+    '2027-01-05T00:30:00.000000+07:00',
+    '2027-01-05T00:30+07:00',
+    '2027-01-05T00:30:00+07',
+    '2027-01-04T23:00:00+0530',
+    '2027-01-04T09:30:00-0800',
+    '2027-01-04T17:30Z',
+  ])('applies the offset of %s', (input) => {
+    expect(timestampSchema.parse(input)).toEqual(new Date('2027-01-04T17:30:00Z'));
   });
 });
 

@@ -128,12 +128,27 @@ export const periodSchema = z
   .string()
   .regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'Must have the form YYYY-MM.')
   .superRefine(checkYear);
-const timestampTextSchema = z.iso
-  .datetime({
-    offset: true,
-    error: 'Must be a timestamp with seconds and an offset, as in 2027-01-05T10:00:00+07:00.',
-  })
+/** ISO 8601 allows a time without seconds, and the offsets `+07` and `+0700`. zod accepts only RFC 3339. */
+function convertToRfc3339(timestamp: string): string {
+  const match = /^(.{10}T\d\d:\d\d)(:[\d.]+)?(?:Z|([+-]\d\d)(?::?(\d\d))?)$/.exec(timestamp);
+  if (!match) return timestamp;
+
+  const [, dateAndTime, seconds = ':00', offsetHours, offsetMinutes = '00'] = match;
+  const offset = offsetHours ? `${offsetHours}:${offsetMinutes}` : 'Z';
+  return `${dateAndTime}${seconds}${offset}`;
+}
+
+const timestampTextSchema = z
+  .string()
+  .overwrite(convertToRfc3339)
+  .check(
+    z.iso.datetime({
+      offset: true,
+      error: 'Must be a timestamp with an offset, as in 2027-01-05T10:00:00+07:00.',
+    }),
+  )
   .superRefine(checkYear);
+
 export const timestampSchema = z.codec(timestampTextSchema, z.date(), {
   decode: (timestamp) => new Date(timestamp),
   encode: (date) => date.toISOString(),

@@ -7,7 +7,12 @@ import {
   MIDNIGHT_AFTER_RESPOND_BY,
   TEST_RENEWAL,
 } from './testing/lease-fixtures';
-import { createApprovedTenant, createLandlord, createPendingTenant } from '../testing/fixtures';
+import {
+  createApprovedTenant,
+  createLandlord,
+  createPendingTenant,
+  listStoredNotifications,
+} from '../testing/fixtures';
 import { clock } from '../testing/test-server';
 
 const CREATE_REQUEST = { method: 'POST', url: '/lease-documents' };
@@ -79,23 +84,23 @@ describe('POST /management/lease-documents', () => {
     });
   });
 
-  it('accepts a respondBy of the current Bangkok day at 23:59', async () => {
-    const { managementClient, tenancyId } = await createApprovedTenant();
-    clock.setTime(LAST_MINUTE_OF_RESPOND_BY);
+  it.each([
+    [LAST_MINUTE_OF_RESPOND_BY, 'pending'],
+    [MIDNIGHT_AFTER_RESPOND_BY, 'expired'],
+  ])('creates a renewal at %s as %s', async (time, expectedStatus) => {
+    clock.setTime(time);
 
-    expect(await managementClient.createLeaseDocument({ ...TEST_RENEWAL, tenancyId })).toMatchObject({
-      status: 'pending',
-    });
+    const { document } = await createIssuedDocument();
+
+    expect(document.status).toBe(expectedStatus);
   });
 
-  it('refuses a respondBy of the previous Bangkok day at 00:00', async () => {
-    const { managementClient, tenancyId } = await createApprovedTenant();
+  it('does not ask the tenant to answer a renewal that has already expired', async () => {
     clock.setTime(MIDNIGHT_AFTER_RESPOND_BY);
 
-    await expect(managementClient.createLeaseDocument({ ...TEST_RENEWAL, tenancyId })).rejects.toMatchObject({
-      status: 400,
-      fields: { respondBy: expect.stringContaining('2027-01-16') },
-    });
+    const { userId } = await createIssuedDocument();
+
+    expect(await listStoredNotifications(userId, 'lease_document_issued')).toEqual([]);
   });
 
   it('returns 200 for a repeated id after respondBy', async () => {

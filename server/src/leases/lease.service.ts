@@ -1,4 +1,3 @@
-import { getBangkokDate } from '@hongdee/contract/dates';
 import type {
   CreateLeaseDocumentInput,
   LeaseDecision,
@@ -29,17 +28,9 @@ const OUTCOME_BY_DECISION = {
   decline: { status: 'declined', eventType: 'lease_declined' },
 } as const;
 
-function assertValidDates(
-  { startDate, endDate, respondBy }: CreateLeaseDocumentInput,
-  currentDate: string,
-): void {
+function assertValidDates({ startDate, endDate }: CreateLeaseDocumentInput): void {
   if (startDate && endDate && endDate < startDate) {
     throw createValidationError({ endDate: `Must not be before startDate ${startDate}.` });
-  }
-  if (respondBy && respondBy < currentDate) {
-    throw createValidationError({
-      respondBy: `Must not be before ${currentDate}, the current date in Bangkok.`,
-    });
   }
 }
 
@@ -64,14 +55,15 @@ function assertDecisionAllowed(
   }
 }
 
+/** Does not notify of a renewal or move-out notice that the tenant can no longer answer. */
 async function createLeaseDocument(
   { database, clock }: ServerContext,
   owner: PropertyOwner,
   input: CreateLeaseDocumentInput,
   id: string,
 ): Promise<void> {
+  assertValidDates(input);
   const now = clock.now();
-  assertValidDates(input, getBangkokDate(now));
   const status = input.kind === 'contract' ? 'active' : 'pending';
 
   await runTransaction(database, async (transaction) => {
@@ -84,7 +76,11 @@ async function createLeaseDocument(
         resource: { id, userId, propertyId },
       });
     }
-    await createNotifications(transaction, [buildLeaseDocumentNotification({ ...input, id, userId })], now);
+
+    const document = await getLeaseDocument(transaction, owner, id, now);
+    const isPastRespondBy = document.kind !== 'contract' && document.status === 'expired';
+    if (isPastRespondBy) return;
+    await createNotifications(transaction, [buildLeaseDocumentNotification({ ...document, userId })], now);
   });
 }
 

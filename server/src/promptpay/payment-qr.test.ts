@@ -126,20 +126,20 @@ describe('GET /bills/:id/payment-qr', () => {
     expect(headers).toMatchObject({ 'content-type': 'image/png', 'cache-control': 'no-store' });
   });
 
-  it('refuses an amount that differs from amountDue', async () => {
+  it.each(['5654.01', '0'])('refuses the amount %s, which differs from amountDue', async (amount) => {
     const { tenantClient, bill } = await createPromptPayBill();
 
-    await expect(downloadQr(tenantClient, bill.id, '5654.01')).rejects.toMatchObject({
+    await expect(downloadQr(tenantClient, bill.id, amount)).rejects.toMatchObject({
       status: 409,
       code: 'AMOUNT_DUE_CHANGED',
     });
   });
 
-  it('refuses a paid bill', async () => {
+  it.each(['5654.00', '0.00'])('refuses a paid bill with the amount %s', async (amount) => {
     const { tenantClient, managementClient, bill } = await createPromptPayBill();
     await managementClient.recordPayment(bill.id);
 
-    await expect(downloadQr(tenantClient, bill.id)).rejects.toMatchObject({
+    await expect(downloadQr(tenantClient, bill.id, amount)).rejects.toMatchObject({
       status: 409,
       code: 'BILL_ALREADY_PAID',
     });
