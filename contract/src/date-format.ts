@@ -16,7 +16,7 @@ export function formatDatePattern(date: string, pattern: string, locale: Locale)
 }
 
 /** Shifts the displayed year only: shifting the date would lose 29 February. */
-export function formatYear(date: string, locale: Locale): string {
+function formatYear(date: string, locale: Locale): string {
   const year = parseISO(date).getFullYear();
   return String(locale === 'th' ? year + BUDDHIST_YEAR_OFFSET : year);
 }

@@ -86,7 +86,7 @@ export function parseRepairDescription(input: string): ParseResult<string> {
 }
 
 /** Keeps spaces. NFC makes the same characters from different keyboards compare equal. */
-export function normalizePassword(input: string): string {
+function normalizePassword(input: string): string {
   return input.normalize('NFC');
 }
 

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 /** Returns `value` with two decimal places, rounded half up: `64.175` becomes `"64.18"`. */
-export function roundAmount(value: Big.BigSource): string {
+function roundAmount(value: Big.BigSource): string {
   return new Big(value).round(2, Big.roundHalfUp).toFixed(2);
 }
 

@@ -24,7 +24,7 @@ const REQUEST_TIMEOUT_MS = 150_000;
 const SOCKET_IDLE_TIMEOUT_MS = 180_000;
 const TIMEOUT_CHECK_INTERVAL_MS = 1000;
 
-export interface ServerOptions {
+interface ServerOptions {
   logger: FastifyBaseLogger;
   trustProxy?: FastifyServerOptions['trustProxy'];
 }

@@ -43,7 +43,6 @@ const billLineInputSchema = z.strictObject({
     .describe('Overrides units × unitRate, for a minimum or flat charge.'),
   meterPhotoKey: mediaKeySchema.nullish(),
 });
-export type BillLineBody = z.input<typeof billLineInputSchema>;
 export type BillLineInput = z.output<typeof billLineInputSchema>;
 
 export const billLinesInputSchema = z.array(billLineInputSchema).min(1).max(MAX_BILL_LINE_COUNT);

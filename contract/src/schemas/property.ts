@@ -26,10 +26,8 @@ export const createRoomSchema = z.strictObject({
   occupancy: occupancySchema.optional(),
 });
 export type CreateRoomBody = z.input<typeof createRoomSchema>;
-export type CreateRoomInput = z.output<typeof createRoomSchema>;
 
 export const updateRoomSchema = createRoomSchema.omit({ id: true }).partial();
-export type UpdateRoomBody = z.input<typeof updateRoomSchema>;
 export type UpdateRoomInput = z.output<typeof updateRoomSchema>;
 
 export const bankAccountSchema = z.object({

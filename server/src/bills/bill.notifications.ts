@@ -5,7 +5,7 @@ import type { NotificationType } from '@hongdee/contract/notifications';
 import type { BillWithKeys } from './bill.repository';
 import type { NewNotification } from '../notifications/notify';
 
-export type BillSummary = Pick<BillWithKeys, 'id' | 'userId' | 'period' | 'dueDate' | 'amountDue'>;
+type BillSummary = Pick<BillWithKeys, 'id' | 'userId' | 'period' | 'dueDate' | 'amountDue'>;
 
 /** The types whose `resourceId` is a bill's id. */
 export const BILL_NOTIFICATION_TYPES: NotificationType[] = [

@@ -1,6 +1,6 @@
 import { isDuplicateKeyError } from './errors';
 import { createId } from './ids';
-import { ApiError } from '../http/api-error';
+import { ApiError, requireFound } from '../http/api-error';
 
 export interface CreationResult<Resource> {
   resource: Resource;
@@ -10,7 +10,7 @@ export interface CreationResult<Resource> {
 
 interface CreateOnceOptions<Resource> {
   clientId: string | undefined;
-  /** Looks only at the caller's own resources. */
+  /** Looks only at the caller's own resources, deleted ones included. */
   find: (id: string) => Promise<Resource | undefined>;
   create: (id: string) => Promise<unknown>;
 }
@@ -33,12 +33,8 @@ export async function createOnce<Resource>({
 
     const concurrentResource = await find(id);
     if (concurrentResource) return { resource: concurrentResource, statusCode: 200 };
-    throw isIdTaken
-      ? new ApiError('ID_CONFLICT', `Id ${id} belongs to a deleted or different resource.`)
-      : error;
+    throw isIdTaken ? new ApiError('ID_CONFLICT', `Id ${id} belongs to a different resource.`) : error;
   }
 
-  const resource = await find(id);
-  if (!resource) throw new ApiError('ID_CONFLICT', `Resource ${id} was deleted by a concurrent request.`);
-  return { resource, statusCode: 201 };
+  return { resource: requireFound(await find(id), `Resource ${id}`), statusCode: 201 };
 }

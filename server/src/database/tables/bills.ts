@@ -42,7 +42,7 @@ export interface SlipTable {
   createdAt: Date;
 }
 
-export interface ReceiptTable {
+interface ReceiptTable {
   id: string;
   billId: string;
   userId: string;
