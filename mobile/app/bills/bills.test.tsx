@@ -2,13 +2,23 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { buildBillHistory, buildShortPaidBill, createBillApi } from '@/testing/bill-builders';
-import { buildBill, buildPage, buildPaidBill, buildSlip } from '@/testing/builders';
+import { buildBill, buildPage, buildPaidBill, buildSlip, buildTokens } from '@/testing/builders';
 import { FakeApi } from '@/testing/fake-api';
-import { launchApp } from '@/testing/launch-app';
+import { launchApp, returnToForeground } from '@/testing/launch-app';
 import { pressButton } from '@/testing/user-actions';
 
 async function listTexts(pattern: RegExp) {
   return (await screen.findAllByText(pattern)).map((text) => text.props.children);
+}
+
+async function scrollToEnd() {
+  await fireEventAsync.scroll(await screen.findByText('January 2027'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 2000 },
+      contentSize: { width: 390, height: 2400 },
+      layoutMeasurement: { width: 390, height: 700 },
+    },
+  });
 }
 
 describe('unpaid bills', () => {
@@ -100,13 +110,21 @@ describe('history', () => {
   it('loads the next page at the end of the list', async () => {
     await launchApp({ api: createBillApi(buildBillHistory(25)) });
 
-    await fireEventAsync.scroll(await screen.findByText('January 2027'), {
-      nativeEvent: {
-        contentOffset: { x: 0, y: 2000 },
-        contentSize: { width: 390, height: 2400 },
-        layoutMeasurement: { width: 390, height: 700 },
-      },
-    });
+    await scrollToEnd();
+
+    expect(await screen.findByText('January 2025')).toBeVisible();
+  });
+
+  it('loads the next page after a refresh that was running at the end of the list', async () => {
+    const { api, clock } = await launchApp({ api: createBillApi(buildBillHistory(25)) });
+    await screen.findByText('January 2027');
+    let resolveRefresh;
+    api.setResponse('POST /auth/refresh', new Promise((resolve) => (resolveRefresh = resolve)));
+    clock.advanceTime({ hours: 1 });
+    await returnToForeground();
+
+    await scrollToEnd();
+    resolveRefresh(buildTokens());
 
     expect(await screen.findByText('January 2025')).toBeVisible();
   });

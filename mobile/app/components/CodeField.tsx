@@ -98,7 +98,7 @@ export function CodeField<Values>({
         />
       </View>
       {errorMessage !== undefined && (
-        <AppText variant="small" aria-live="polite" color={tones.danger.foreground}>
+        <AppText variant="small" accessibilityLiveRegion="polite" color={tones.danger.foreground}>
           {errorMessage}
         </AppText>
       )}

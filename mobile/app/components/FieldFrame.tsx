@@ -33,7 +33,7 @@ export function FieldFrame({
         {children}
       </View>
       {isInvalid && (
-        <AppText variant="small" aria-live="polite" color={tones.danger.foreground}>
+        <AppText variant="small" accessibilityLiveRegion="polite" color={tones.danger.foreground}>
           {errorMessage}
         </AppText>
       )}

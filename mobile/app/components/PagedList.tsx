@@ -34,8 +34,11 @@ export function PagedList<Item extends ListItem>({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query);
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // `fetchNextPage` would cancel a refresh in progress, and the list reports its end only once.
+    if (query.isFetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage();
   }
 
   return (
@@ -57,7 +60,7 @@ export function PagedList<Item extends ListItem>({
           ListFooterComponent={
             query.isFetchingNextPage ? <ActivityIndicator color={colors.brand} style={styles.item} /> : null
           }
-          onEndReached={loadNextPage}
+          onEndReached={() => void loadNextPage()}
           refreshControl={refreshControl}
           // The default would keep a new first item above the visible area.
           maintainVisibleContentPosition={{ disabled: true }}

@@ -1,3 +1,5 @@
+import type { RefetchOptions } from '@tanstack/react-query';
+
 /** The part of a react-query result that screens use. */
 export interface QueryState<Data> {
   /** Undefined until the first successful fetch. It stays set when a later fetch fails. */
@@ -5,7 +7,7 @@ export interface QueryState<Data> {
   error: Error | null;
   isFetching: boolean;
   dataUpdatedAt: number;
-  refetch: () => Promise<unknown>;
+  refetch: (options?: RefetchOptions) => Promise<unknown>;
 }
 
 export interface ListQueryState<Item> extends QueryState<Item[]> {

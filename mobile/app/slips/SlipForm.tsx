@@ -20,6 +20,7 @@ import { showSuccessToast } from '@/app/components/toast';
 import { PhotoPreview } from '@/app/media/PhotoPreview';
 import { PhotoSourceBox } from '@/app/media/PhotoSourceBox';
 import { usePhotoPicker } from '@/app/media/usePhotoPicker';
+import type { QueryState } from '@/app/queries/query-state';
 import { useUserRuntime } from '@/app/runtime/runtime-context';
 import { useQueuedSlips } from '@/app/uploads/useQueuedItems';
 import { scaleSize } from '@/constants/layout';
@@ -30,7 +31,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { SlipAmountBanner } from './SlipAmountBanner';
 import { TransferTimeField } from './TransferTimeField';
 
-export function SlipForm({ bill }: { bill: Bill }): ReactElement {
+export function SlipForm({ bill, query }: { bill: Bill; query: QueryState<unknown> }): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const isOnline = useIsOnline();
@@ -63,6 +64,7 @@ export function SlipForm({ bill }: { bill: Bill }): ReactElement {
 
   return (
     <ScrollBody
+      query={query}
       footer={
         <Button
           icon="send"

@@ -16,7 +16,9 @@ export function AttachSlipScreen({ route }: TenantScreenProps<'AttachSlip'>): Re
   return (
     <Screen title={t('slips.attach')}>
       <QueryContent query={billQuery}>
-        {(bill) => (isOpenBill(bill) ? <SlipForm bill={bill} /> : <ClosedBillNotice bill={bill} />)}
+        {(bill) =>
+          isOpenBill(bill) ? <SlipForm bill={bill} query={billQuery} /> : <ClosedBillNotice bill={bill} />
+        }
       </QueryContent>
     </Screen>
   );
