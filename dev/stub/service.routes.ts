@@ -6,11 +6,12 @@ import { submitRepairSchema } from '@hongdee/contract/schemas/repair';
 import { requireFound } from '@hongdee/server/http/api-error';
 import type { AppInstance } from '@hongdee/server/http/app-instance';
 import { CONTENT_TYPES, detectExtension } from '@hongdee/server/media/file-format';
-import { createUploadParser, UPLOAD_REQUEST_SCHEMA } from '@hongdee/server/media/multipart-upload';
+import { getIncomingFile } from '@hongdee/server/media/multipart-upload';
 
-import { buildPage, getCurrentTimestamp, getItem, type StubState, updateItem } from './stub-state';
 import { addSampleFile } from '../fixtures/sample/sample-context';
 import { buildRepair } from '../fixtures/sample/sample-repairs';
+
+import { buildPage, getCurrentTimestamp, getItem, type StubState, updateItem } from './stub-state';
 
 const schema = { params: idParamsSchema };
 
@@ -51,11 +52,10 @@ export function registerServiceRoutes(app: AppInstance, state: StubState): void 
 }
 
 export function registerMediaRoutes(app: AppInstance, { files }: StubState): void {
-  const uploadOptions = { schema: UPLOAD_REQUEST_SCHEMA, preValidation: createUploadParser(MAX_IMAGE_BYTES) };
-
-  app.post('/media', uploadOptions, ({ body }, reply) =>
-    reply.status(201).send({ key: addSampleFile(files, 'jpg', () => Promise.resolve(body.file)) }),
-  );
+  app.post('/media', async (request, reply) => {
+    const content = await getIncomingFile(request, MAX_IMAGE_BYTES).readContent();
+    return reply.status(201).send({ key: addSampleFile(files, 'jpg', () => Promise.resolve(content)) });
+  });
   app.get('/media/*', { schema: { params: mediaParamsSchema } }, async ({ params }, reply) => {
     const loadFile = requireFound(files.get(params['*']), `Media ${params['*']}`);
     const content = await loadFile();

@@ -1,5 +1,4 @@
 import type { FastifyRequest } from 'fastify';
-import { z } from 'zod';
 
 import { ApiError, createValidationError } from '../http/api-error';
 
@@ -57,15 +56,5 @@ export function getIncomingFile(request: FastifyRequest, maxFileBytes: number): 
   return {
     maxByteCount: Math.min(bodyByteCount, maxFileBytes),
     readContent: () => readFileField(request, maxFileBytes),
-  };
-}
-
-/** The part of a route schema that describes the body of `createUploadParser`. */
-export const UPLOAD_REQUEST_SCHEMA = { body: z.object({ file: z.custom<Buffer>() }) };
-
-/** Returns a `preValidation` hook that reads the file into `request.body`, for a server with no upload queue. */
-export function createUploadParser(maxFileBytes: number): (request: FastifyRequest) => Promise<void> {
-  return async (request) => {
-    request.body = { file: await getIncomingFile(request, maxFileBytes).readContent() };
   };
 }
