@@ -43,7 +43,7 @@ export default defineConfig(
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
           pathGroups: [
             { pattern: '@/**', group: 'internal' },
             { pattern: '@hongdee/**', group: 'external' },

@@ -6,8 +6,9 @@ import axios, { type AxiosInstance, isAxiosError } from 'axios';
 
 import type { PushPermission } from '@/app/device/push-service';
 
-import { buildScriptedEvent, type ScriptedEventType } from './scripted-events';
 import { FakePushService } from '../fakes/fake-push-service';
+
+import { buildScriptedEvent, type ScriptedEventType } from './scripted-events';
 
 const REQUEST_TIMEOUT_MS = 5000;
 

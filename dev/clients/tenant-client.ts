@@ -11,8 +11,9 @@ import type { Slip, SubmitSlipBody } from '@hongdee/contract/schemas/slip';
 import type { RequestTenancyBody, Tenancy } from '@hongdee/contract/schemas/tenancy';
 import type { UpdateUserBody, User } from '@hongdee/contract/schemas/user';
 
-import { ApiClient, type QueryParameters } from './api-client';
 import { SAMPLE_IMAGE } from '../fixtures/sample-image';
+
+import { ApiClient, type QueryParameters } from './api-client';
 
 /** Acts as a signed-in tenant's app. */
 export class TenantClient extends ApiClient {

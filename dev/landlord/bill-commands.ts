@@ -5,9 +5,10 @@ import { formatBaht } from '@hongdee/contract/money';
 import type { Bill } from '@hongdee/contract/schemas/bill';
 import { type Command, InvalidArgumentError } from 'commander';
 
+import { buildMonthlyLines, type MeterValues } from '../fixtures/monthly-charges';
+
 import { type Candidate, listSubmittedSlips, selectCandidate, selectTenancy } from './candidates';
 import type { CommandContext } from './command-context';
-import { buildMonthlyLines, type MeterValues } from '../fixtures/monthly-charges';
 
 const PAYMENT_TERM_DAYS = 7;
 

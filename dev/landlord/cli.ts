@@ -3,12 +3,13 @@ import { systemClock } from '@hongdee/contract/dates';
 import { exitOnStartupError } from '@hongdee/server/startup';
 import { isAxiosError } from 'axios';
 
-import { UsageError } from './candidates';
-import { buildLandlordProgram } from './program';
 import { ApiResponseError } from '../clients/api-client';
 import { ManagementClient } from '../clients/management-client';
 import { SAMPLE_API_KEY } from '../fixtures/credentials';
 import { LOOPBACK_HOST, parseDevSettings } from '../launcher/settings';
+
+import { UsageError } from './candidates';
+import { buildLandlordProgram } from './program';
 
 async function main(): Promise<void> {
   const apiUrl = `http://${LOOPBACK_HOST}:${parseDevSettings(process.env).API_PORT}`;

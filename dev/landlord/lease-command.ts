@@ -6,11 +6,12 @@ import {
 } from '@hongdee/contract/schemas/lease';
 import { type Command, Option } from 'commander';
 
-import { selectTenancy, UsageError } from './candidates';
-import type { CommandContext } from './command-context';
 import { createLeasePdf } from '../fixtures/illustrations';
 import { DEPOSIT, MONTHLY_RENT } from '../fixtures/monthly-charges';
 import { getMonthEndDate, getMonthStartDate } from '../fixtures/sample/sample-context';
+
+import { selectTenancy, UsageError } from './candidates';
+import type { CommandContext } from './command-context';
 
 const RESPONSE_TERM_DAYS = 14;
 const LEASE_KINDS = createLeaseDocumentSchema.shape.kind.options;

@@ -2,9 +2,10 @@ import type { CreateAnnouncementBody } from '@hongdee/contract/schemas/announcem
 import type { UpdateRepairBody } from '@hongdee/contract/schemas/repair';
 import { type Command, Option } from 'commander';
 
+import { createPackageImage } from '../fixtures/illustrations';
+
 import { listOpenRepairs, selectCandidate, selectTenancy, UsageError } from './candidates';
 import type { CommandContext } from './command-context';
-import { createPackageImage } from '../fixtures/illustrations';
 
 const LANDLORD_REPAIR_STATUSES = ['acknowledged', 'in_progress', 'done', 'cancelled'];
 

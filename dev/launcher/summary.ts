@@ -1,7 +1,8 @@
 import { networkInterfaces } from 'node:os';
 
-import { type DevSettings, LOOPBACK_HOST } from './settings';
 import { NO_ROOM_EMAIL, SAMPLE_PASSWORD, SAMPLE_PROPERTY_CODE, TENANT_EMAIL } from '../fixtures/credentials';
+
+import { type DevSettings, LOOPBACK_HOST } from './settings';
 
 type SummaryRow = [label: string, value: string];
 

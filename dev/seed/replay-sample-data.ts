@@ -10,7 +10,6 @@ import { buildServer } from '@hongdee/server/server';
 import type { WorkerContext } from '@hongdee/server/worker/worker-context';
 import type { Logger } from 'pino';
 
-import { listSeedSteps } from './seed-steps';
 import { ApiClient } from '../clients/api-client';
 import { ManagementClient } from '../clients/management-client';
 import { TenantClient } from '../clients/tenant-client';
@@ -18,6 +17,8 @@ import { FakeClock } from '../fakes/fake-clock';
 import { FakeEmailSender, FakePushSender } from '../fakes/fake-senders';
 import { SAMPLE_API_KEY, SAMPLE_PASSWORD } from '../fixtures/credentials';
 import { buildSampleData, type SampleData } from '../fixtures/sample/sample-data';
+
+import { listSeedSteps } from './seed-steps';
 
 interface ReplayContext extends WorkerContext {
   clock: FakeClock;

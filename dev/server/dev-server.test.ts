@@ -3,10 +3,11 @@ import path from 'node:path';
 
 import { expect, it, onTestFinished, vi } from 'vitest';
 
-import { startDevServer } from './dev-server';
 import { ApiClient } from '../clients/api-client';
 import { TENANT_EMAIL } from '../fixtures/credentials';
 import { prepareServerOptions, signInSampleUser } from '../testing/seeded-server';
+
+import { startDevServer } from './dev-server';
 
 async function prepareOptions() {
   const { options, deleteData } = await prepareServerOptions();

@@ -6,10 +6,11 @@ import { buildServer } from '@hongdee/server/server';
 import { startWorker } from '@hongdee/server/worker/worker';
 import { type LevelWithSilent, pino } from 'pino';
 
-import { allowPreviewOrigin } from './preview-cors';
 import { FakePushSender } from '../fakes/fake-senders';
 import { DEV_JWT_SECRET } from '../fixtures/credentials';
 import { seedDatabase } from '../seed/seed-database';
+
+import { allowPreviewOrigin } from './preview-cors';
 
 interface DevServer {
   apiUrl: string;

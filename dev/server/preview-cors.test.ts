@@ -3,8 +3,9 @@ import { buildServer } from '@hongdee/server/server';
 import { pino } from 'pino';
 import { expect, it } from 'vitest';
 
-import { allowPreviewOrigin } from './preview-cors';
 import { DEV_JWT_SECRET } from '../fixtures/credentials';
+
+import { allowPreviewOrigin } from './preview-cors';
 
 const PREVIEW_ORIGIN = 'http://127.0.0.1:8081';
 

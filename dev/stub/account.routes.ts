@@ -5,6 +5,8 @@ import { updateUserSchema, type User } from '@hongdee/contract/schemas/user';
 import { ApiError, requireFound } from '@hongdee/server/http/api-error';
 import type { AppInstance } from '@hongdee/server/http/app-instance';
 
+import { buildTenancyRequest } from '../fixtures/sample/sample-accounts';
+
 import type { InboxEntry } from './stub-inbox';
 import {
   buildPage,
@@ -14,7 +16,6 @@ import {
   type StubState,
   updateItem,
 } from './stub-state';
-import { buildTenancyRequest } from '../fixtures/sample/sample-accounts';
 
 export function registerUserRoutes(app: AppInstance, state: StubState): void {
   app.get('/me', (request) => getRequestUser(state, request));

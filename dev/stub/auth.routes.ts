@@ -10,8 +10,9 @@ import { signAccessToken } from '@hongdee/server/auth/access-token';
 import { ApiError } from '@hongdee/server/http/api-error';
 import type { AppInstance } from '@hongdee/server/http/app-instance';
 
-import { getCurrentTimestamp, getItem, getTokenUser, type StubState } from './stub-state';
 import { buildUser } from '../fixtures/sample/sample-accounts';
+
+import { getCurrentTimestamp, getItem, getTokenUser, type StubState } from './stub-state';
 
 /** The user id also serves as the registration id, the session id and the refresh token. */
 export function registerAuthRoutes(app: AppInstance, state: StubState): void {

@@ -3,9 +3,10 @@ import { submitSlipSchema } from '@hongdee/contract/schemas/slip';
 import type { AppInstance } from '@hongdee/server/http/app-instance';
 import { renderPaymentQr } from '@hongdee/server/promptpay/payment-qr-image';
 
-import { buildPage, getCurrentTimestamp, getItem, type StubState, updateItem } from './stub-state';
 import { SAMPLE_PROMPTPAY } from '../fixtures/sample/sample-accounts';
 import { buildSlip } from '../fixtures/sample/sample-bills';
+
+import { buildPage, getCurrentTimestamp, getItem, type StubState, updateItem } from './stub-state';
 
 const schema = { params: idParamsSchema };
 

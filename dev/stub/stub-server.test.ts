@@ -2,10 +2,11 @@ import { buildServer } from '@hongdee/server/server';
 import { pino } from 'pino';
 import { expect, it } from 'vitest';
 
-import { buildStubServer } from './stub-server';
-import { createStubState } from './stub-state';
 import { DEV_JWT_SECRET, SAMPLE_PASSWORD, TENANT_EMAIL } from '../fixtures/credentials';
 import { SAMPLE_IMAGE } from '../fixtures/sample-image';
+
+import { buildStubServer } from './stub-server';
+import { createStubState } from './stub-state';
 
 const LOGIN = { email: TENANT_EMAIL, password: SAMPLE_PASSWORD };
 

@@ -7,13 +7,14 @@ import { handleError } from '@hongdee/server/http/error-handler';
 import { fastify } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
+import { DEV_JWT_SECRET } from '../fixtures/credentials';
+import { allowPreviewOrigin } from '../server/preview-cors';
+
 import { registerInboxRoutes, registerTenancyRoutes, registerUserRoutes } from './account.routes';
 import { registerAuthRoutes } from './auth.routes';
 import { registerBillRoutes } from './bill.routes';
 import { registerMediaRoutes, registerServiceRoutes } from './service.routes';
 import { createStubState } from './stub-state';
-import { DEV_JWT_SECRET } from '../fixtures/credentials';
-import { allowPreviewOrigin } from '../server/preview-cors';
 
 /** Serves the tenant API from memory. It records each action, and checks no permission, state or limit. */
 export function buildStubServer(state = createStubState()): AppInstance {

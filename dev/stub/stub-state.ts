@@ -3,8 +3,9 @@ import type { User } from '@hongdee/contract/schemas/user';
 import { ApiError, requireFound } from '@hongdee/server/http/api-error';
 import type { FastifyRequest } from 'fastify';
 
-import { buildStubInbox, type InboxEntry } from './stub-inbox';
 import { buildSampleData, type SampleData } from '../fixtures/sample/sample-data';
+
+import { buildStubInbox, type InboxEntry } from './stub-inbox';
 
 export interface StubState extends SampleData {
   users: User[];

@@ -4,8 +4,6 @@ import { SAMPLE_IMAGE } from '@hongdee/dev/fixtures/sample-image';
 import { countOutcomes } from '@hongdee/server/testing/concurrent-requests';
 import { afterAll, afterEach, describe, expect, it, vi } from 'vitest';
 
-import { startCluster } from './cluster';
-import { definePaymentWorkloadTests } from './payment-workload';
 import { WAIT_OPTIONS } from '../support/production-server';
 import { OUTAGE_KINDS } from '../support/tcp-proxy';
 import {
@@ -14,6 +12,9 @@ import {
   submitRegistration,
   waitForVerificationCode,
 } from '../support/tenant-fixtures';
+
+import { startCluster } from './cluster';
+import { definePaymentWorkloadTests } from './payment-workload';
 
 /** The app's timeout for an ordinary request. */
 const MAX_FAILURE_DELAY_MS = 15_000;

@@ -6,9 +6,10 @@ import pRetry from 'p-retry';
 import sharp from 'sharp';
 import { beforeAll, expect, it } from 'vitest';
 
-import type { Cluster } from './cluster';
 import { WAIT_OPTIONS } from '../support/production-server';
 import { buildBill, listPushes, type Tenant } from '../support/tenant-fixtures';
+
+import type { Cluster } from './cluster';
 
 /** The instance that each tenant calls first. The first instance gets 24 writes in a round. */
 const INSTANCE_INDEXES = [0, 0, 0, 0, 0, 0, 1, 1];

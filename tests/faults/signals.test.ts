@@ -4,8 +4,6 @@ import { setTimeout } from 'node:timers/promises';
 
 import { afterAll, afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { startCluster } from './cluster';
-import { definePaymentWorkloadTests } from './payment-workload';
 import { WAIT_OPTIONS } from '../support/production-server';
 import {
   buildBill,
@@ -13,6 +11,9 @@ import {
   submitRegistration,
   waitForVerificationCode,
 } from '../support/tenant-fixtures';
+
+import { startCluster } from './cluster';
+import { definePaymentWorkloadTests } from './payment-workload';
 
 /** The server ignores a repeated signal, so its arrival cannot be observed. */
 const SIGNAL_FORWARDING_DELAY_MS = 1000;

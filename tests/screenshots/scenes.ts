@@ -7,9 +7,10 @@ import {
 import { createRepairImage } from '@hongdee/dev/fixtures/illustrations';
 import type { Page } from 'playwright-core';
 
+import type * as en from '../../mobile/locales/en';
+
 import { ACCOUNTS, SLIP_IMAGE } from './accounts';
 import { choosePhoto, fillField } from './phone-page';
-import type * as en from '../../mobile/locales/en';
 
 /** A string is the name of a control to click. */
 export type Step = string | ((page: Page) => Promise<unknown>);

@@ -9,7 +9,7 @@ const DEFAULT_MYSQL_PORT = 3306;
  * - `unresponsive`: like a network partition. Connections open and stay open, and neither side gets data.
  */
 export const OUTAGE_KINDS = ['refusing', 'unresponsive'] as const;
-export type OutageKind = (typeof OUTAGE_KINDS)[number];
+type OutageKind = (typeof OUTAGE_KINDS)[number];
 
 /** Starts a proxy on loopback. Its `url` is `targetUrl` with the proxy's address. */
 export async function startTcpProxy(targetUrl: string) {

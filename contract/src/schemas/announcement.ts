@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_ANNOUNCEMENT_BODY_LENGTH, MAX_ANNOUNCEMENT_TITLE_LENGTH } from '../limits';
+
 import { createTextSchema, deletedAtSchema, idSchema, timestampSchema } from './common';
 
 export const managedAnnouncementSchema = z.object({

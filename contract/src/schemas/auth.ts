@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { parseDigitCode, parseEmail, parseExistingPassword, parseNewPassword } from '../input';
 import { RESET_CODE_LENGTH, VERIFICATION_CODE_LENGTH } from '../limits';
+
 import { createInputSchema, idSchema, nameInputSchema, phoneInputSchema } from './common';
 import { localeSchema } from './user';
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_BILL_LINE_COUNT, MAX_METER_READING, MAX_UNIT_RATE } from '../limits';
+
 import {
   amountSchema,
   createNonNegativeDecimalSchema,

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { MAX_METER_READING } from '../limits';
+
 import {
   createNonNegativeDecimalSchema,
   createTextSchema,

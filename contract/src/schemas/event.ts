@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_PAGE_SIZE } from '../limits';
+
 import { idSchema, pageQuerySchema, timestampSchema } from './common';
 
 const eventTypeSchema = z.enum([

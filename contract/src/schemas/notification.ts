@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_PAGE_SIZE } from '../limits';
 import { NOTIFICATION_TYPES } from '../notifications';
+
 import { idSchema, timestampSchema } from './common';
 
 export const notificationSchema = z.object({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { allowBlank, parseName } from '../input';
+
 import {
   createInputSchema,
   deletedAtSchema,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { convertThaiDigits, normalizeCode, parseText } from '../input';
 import { MAX_ROOM_NUMBER_LENGTH } from '../limits';
+
 import { createInputSchema, idSchema, nameInputSchema, pageQuerySchema, phoneInputSchema } from './common';
 import { promptPayInputSchema, promptPaySchema } from './promptpay';
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { parseRepairDescription } from '../input';
 import { MAX_REPAIR_NOTE_LENGTH, MAX_REPAIR_PHOTO_COUNT } from '../limits';
 import { REPAIR_CATEGORIES } from '../repairs';
+
 import {
   createInputSchema,
   createTextSchema,

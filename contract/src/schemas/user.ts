@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { parseExistingPassword, parseNewPassword } from '../input';
 import { LOCALES } from '../locales';
+
 import { createInputSchema, idSchema, nameInputSchema, phoneInputSchema, timestampSchema } from './common';
 import { tenancySchema } from './tenancy';
 

@@ -4,6 +4,7 @@ import { App } from '@/app/App';
 import { colors } from '@/constants/colors';
 
 import { createDevDependencies } from '../dev-dependencies';
+
 import { createBrowserDevice } from './browser-device';
 
 const MAX_PHONE_WIDTH = 600;

@@ -1,5 +1,6 @@
-import { encodeJpeg, loadImage } from './blobs';
 import { buildImagePdf } from '../../fixtures/image-pdf';
+
+import { encodeJpeg, loadImage } from './blobs';
 
 // A4 with margins of 18 mm, in CSS pixels.
 const PAGE_WIDTH = 794;

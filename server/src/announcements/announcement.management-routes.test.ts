@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { createUnreadAnnouncement, TEST_ANNOUNCEMENT } from './testing/announcement-fixtures';
 import { createLandlord } from '../testing/fixtures';
 import { clock } from '../testing/test-server';
+
+import { createUnreadAnnouncement, TEST_ANNOUNCEMENT } from './testing/announcement-fixtures';
 
 const END_BEFORE_START_ERROR = { status: 400, fields: { endsAt: expect.stringContaining('startsAt') } };
 

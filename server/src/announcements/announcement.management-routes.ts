@@ -11,9 +11,10 @@ import {
 } from '@hongdee/contract/schemas/common';
 
 import type { ServerContext } from '../context';
+import type { AppInstance } from '../http/app-instance';
+
 import { getAnnouncement, listAnnouncements } from './announcement.repository';
 import { deleteAnnouncement, editAnnouncement, publishAnnouncement } from './announcement.service';
-import type { AppInstance } from '../http/app-instance';
 
 export function registerAnnouncementManagementRoutes(app: AppInstance, context: ServerContext): void {
   app.get(

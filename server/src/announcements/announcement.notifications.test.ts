@@ -1,10 +1,11 @@
 import type { TenantClient } from '@hongdee/dev/clients/tenant-client';
 import { describe, expect, it } from 'vitest';
 
-import { publishAnnouncement } from './announcement.service';
-import { createUnreadAnnouncement, TEST_ANNOUNCEMENT } from './testing/announcement-fixtures';
 import { createApprovedTenant, createPendingTenant } from '../testing/fixtures';
 import { context } from '../testing/test-server';
+
+import { publishAnnouncement } from './announcement.service';
+import { createUnreadAnnouncement, TEST_ANNOUNCEMENT } from './testing/announcement-fixtures';
 
 async function listAnnouncementNotifications(tenantClient: TenantClient) {
   const { items } = await tenantClient.listNotifications();

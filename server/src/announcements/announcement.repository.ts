@@ -3,13 +3,14 @@ import { idSchema, type Page, type PageQuery, timestampSchema } from '@hongdee/c
 import type { Insertable, Updateable } from 'kysely';
 import { z } from 'zod';
 
-import { findReadTimes } from './announcement-read.repository';
 import type { Database } from '../database/connection';
 import type { PropertyOwner } from '../database/owner';
 import { selectPage, type SortOrder } from '../database/pagination';
 import type { AnnouncementTable } from '../database/tables/announcements';
 import { requireFound } from '../http/api-error';
 import type { TenancyKeys } from '../tenancies/tenancy.repository';
+
+import { findReadTimes } from './announcement-read.repository';
 
 const ANNOUNCEMENT_ORDER: SortOrder = {
   table: 'announcements',

@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
-import { createUnreadAnnouncement, TEST_ANNOUNCEMENT } from './testing/announcement-fixtures';
 import { REQUEST_COUNT, startConcurrently } from '../testing/concurrent-requests';
 import { createApprovedTenant, createPendingTenant } from '../testing/fixtures';
 import { clock, database } from '../testing/test-server';
+
+import { createUnreadAnnouncement, TEST_ANNOUNCEMENT } from './testing/announcement-fixtures';
 
 describe('GET /announcements', () => {
   it.each([1, 2, 3])('lists pinned first and then newest first, in pages of %i', async (limit) => {

@@ -2,9 +2,10 @@ import { announcementSchema } from '@hongdee/contract/schemas/announcement';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '@hongdee/contract/schemas/common';
 
 import type { ServerContext } from '../context';
+import type { AppInstance } from '../http/app-instance';
+
 import { listTenantAnnouncements } from './announcement.repository';
 import { markAnnouncementRead } from './announcement.service';
-import type { AppInstance } from '../http/app-instance';
 
 export function registerAnnouncementRoutes(app: AppInstance, context: ServerContext): void {
   app.get(

@@ -8,6 +8,15 @@ import type {
 } from '@hongdee/contract/schemas/announcement';
 
 import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
+import { createOnce, type CreationResult } from '../database/create-once';
+import type { PropertyOwner } from '../database/owner';
+import type { NotificationTexts } from '../database/tables/notifications';
+import { runTransaction } from '../database/transaction';
+import { createValidationError, requireFound } from '../http/api-error';
+import { createNotifications, deleteNotifications } from '../notifications/notify';
+import type { TenancyKeys } from '../tenancies/tenancy.repository';
+
 import {
   deleteAnnouncementReads,
   findReadTimes,
@@ -22,14 +31,6 @@ import {
   lockAnnouncement,
   updateAnnouncement,
 } from './announcement.repository';
-import type { Database } from '../database/connection';
-import { createOnce, type CreationResult } from '../database/create-once';
-import type { PropertyOwner } from '../database/owner';
-import type { NotificationTexts } from '../database/tables/notifications';
-import { runTransaction } from '../database/transaction';
-import { createValidationError, requireFound } from '../http/api-error';
-import { createNotifications, deleteNotifications } from '../notifications/notify';
-import type { TenancyKeys } from '../tenancies/tenancy.repository';
 
 type EventTime = Pick<UpdateAnnouncementInput, 'startsAt' | 'endsAt'>;
 

@@ -1,8 +1,9 @@
 import type { JWT } from '@fastify/jwt';
 import { getUnixTime } from 'date-fns/getUnixTime';
 
-import type { Session } from './session.repository';
 import { ApiError } from '../http/api-error';
+
+import type { Session } from './session.repository';
 
 const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 

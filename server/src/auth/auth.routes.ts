@@ -12,12 +12,13 @@ import {
 } from '@hongdee/contract/schemas/auth';
 import { noContentSchema } from '@hongdee/contract/schemas/common';
 
+import type { ServerContext } from '../context';
+import type { AppInstance } from '../http/app-instance';
+
 import { signAccessToken } from './access-token';
 import { requestPasswordReset, resetPassword } from './password.service';
 import { createRegistration, resendVerificationCode, verifyRegistration } from './registration.service';
 import { logInUser, refreshSession, revokeSession, type SessionGrant } from './session.service';
-import type { ServerContext } from '../context';
-import type { AppInstance } from '../http/app-instance';
 
 export function registerAuthRoutes(app: AppInstance, context: ServerContext): void {
   const { clock, rateLimiter } = context;

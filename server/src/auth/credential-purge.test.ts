@@ -1,7 +1,5 @@
 import { describe, expect, it } from 'vitest';
 
-import { purgeExpiredCredentials } from './credential-purge.job';
-import { findRegistration } from './registration.repository';
 import {
   createAccount,
   createUnverifiedRegistration,
@@ -9,6 +7,9 @@ import {
   requestResetCode,
 } from '../testing/account-fixtures';
 import { clock, context, database } from '../testing/test-server';
+
+import { purgeExpiredCredentials } from './credential-purge.job';
+import { findRegistration } from './registration.repository';
 
 describe('purgeExpiredCredentials', () => {
   it('keeps a registration for 30 days', async () => {

@@ -3,8 +3,9 @@ import { randomInt, timingSafeEqual } from 'node:crypto';
 import { CODE_LIFETIME_MINUTES, MAX_CODE_ATTEMPT_COUNT } from '@hongdee/contract/limits';
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { computeKeyedHash } from './keyed-hash';
 import type { CodeColumns } from '../database/tables/accounts';
+
+import { computeKeyedHash } from './keyed-hash';
 
 interface GeneratedCode {
   code: string;

@@ -2,11 +2,6 @@ import { RESET_CODE_LENGTH } from '@hongdee/contract/limits';
 import type { ResetPasswordInput } from '@hongdee/contract/schemas/auth';
 import type { ChangePasswordInput } from '@hongdee/contract/schemas/user';
 
-import { buildPasswordResetEmail } from './auth.emails';
-import { generateCode, isCodeCorrect, isCodeExpired } from './one-time-code';
-import { hashPassword, verifyPassword } from './password-hash';
-import { deletePasswordReset, lockPasswordReset, upsertPasswordReset } from './password-reset.repository';
-import { deleteUserSessions, type Session } from './session.repository';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { runTransaction } from '../database/transaction';
@@ -20,6 +15,12 @@ import {
   updateUser,
   type UserRow,
 } from '../users/user.repository';
+
+import { buildPasswordResetEmail } from './auth.emails';
+import { generateCode, isCodeCorrect, isCodeExpired } from './one-time-code';
+import { hashPassword, verifyPassword } from './password-hash';
+import { deletePasswordReset, lockPasswordReset, upsertPasswordReset } from './password-reset.repository';
+import { deleteUserSessions, type Session } from './session.repository';
 
 /** Also revokes the user's reset code, and every session other than `exceptSessionId`. */
 async function replacePassword(

@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 
-import { hashPassword } from './password-hash';
 import {
   buildWrongCode,
   createAccount,
@@ -19,6 +18,8 @@ import {
 import { countOutcomes, startConcurrently } from '../testing/concurrent-requests';
 import { clock } from '../testing/test-server';
 import { updateUser } from '../users/user.repository';
+
+import { hashPassword } from './password-hash';
 
 const CODE_INVALID_ERROR = { status: 400, code: 'CODE_INVALID' };
 const PASSWORD_CHANGE = { currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD };

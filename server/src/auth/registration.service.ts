@@ -5,6 +5,14 @@ import { randomUUID } from 'node:crypto';
 import { VERIFICATION_CODE_LENGTH } from '@hongdee/contract/limits';
 import type { RegisterInput, Registration, VerifyInput } from '@hongdee/contract/schemas/auth';
 
+import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
+import { runTransaction } from '../database/transaction';
+import { enqueueEmail } from '../emails/email-outbox';
+import { ApiError, requireFound } from '../http/api-error';
+import type { RateLimiter } from '../rate-limits/rate-limiter';
+import { findUserByEmail, insertUser } from '../users/user.repository';
+
 import { buildExistingAccountEmail, buildVerificationEmail, type Recipient } from './auth.emails';
 import { generateCode, isCodeCorrect, isCodeExpired } from './one-time-code';
 import { hashPassword } from './password-hash';
@@ -16,13 +24,6 @@ import {
   updateRegistration,
 } from './registration.repository';
 import { createSession, type SessionGrant } from './session.service';
-import type { ServerContext } from '../context';
-import type { Database } from '../database/connection';
-import { runTransaction } from '../database/transaction';
-import { enqueueEmail } from '../emails/email-outbox';
-import { ApiError, requireFound } from '../http/api-error';
-import type { RateLimiter } from '../rate-limits/rate-limiter';
-import { findUserByEmail, insertUser } from '../users/user.repository';
 
 async function consumeEmailPoints(rateLimiter: RateLimiter, email: string): Promise<void> {
   await rateLimiter.consumePoint('registrationEmailsPerAddress', email);

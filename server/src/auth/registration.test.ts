@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { findRegistration } from './registration.repository';
 import {
   buildWrongCode,
   createAccount,
@@ -18,6 +17,8 @@ import {
 } from '../testing/account-fixtures';
 import { countOutcomes, startConcurrently } from '../testing/concurrent-requests';
 import { clock, database } from '../testing/test-server';
+
+import { findRegistration } from './registration.repository';
 
 function requestResend(registrationId: string) {
   return publicClient.sendRequest({ method: 'POST', url: '/auth/resend', data: { registrationId } });

@@ -2,15 +2,16 @@ import type { LoginInput } from '@hongdee/contract/schemas/auth';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { milliseconds } from 'date-fns/milliseconds';
 
-import { verifyPassword } from './password-hash';
-import { createRefreshToken, parseRefreshToken } from './refresh-token';
-import { deleteSession, insertSession, lockSession, type Session, updateSession } from './session.repository';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { createId } from '../database/ids';
 import { runTransaction } from '../database/transaction';
 import { ApiError } from '../http/api-error';
 import { findUserByEmail, lockUser } from '../users/user.repository';
+
+import { verifyPassword } from './password-hash';
+import { createRefreshToken, parseRefreshToken } from './refresh-token';
+import { deleteSession, insertSession, lockSession, type Session, updateSession } from './session.repository';
 
 const SESSION_IDLE_TIMEOUT_MS = milliseconds({ days: 90 });
 

@@ -1,7 +1,5 @@
 import { describe, expect, it } from 'vitest';
 
-import { hashPassword } from './password-hash';
-import { createRefreshToken } from './refresh-token';
 import {
   createAccount,
   createTenantClient,
@@ -16,6 +14,9 @@ import { countOutcomes, startConcurrently } from '../testing/concurrent-requests
 import { createSignedInUser } from '../testing/fixtures';
 import { app, clock } from '../testing/test-server';
 import { updateUser } from '../users/user.repository';
+
+import { hashPassword } from './password-hash';
+import { createRefreshToken } from './refresh-token';
 
 const UNAUTHORIZED_ERROR = { status: 401, code: 'UNAUTHORIZED' };
 

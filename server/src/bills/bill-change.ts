@@ -1,10 +1,11 @@
 import type { ServerContext } from '../context';
-import { assertPositiveAmountDue } from './bill-rules';
-import { type BillWithKeys, getBill, lockBill } from './bill.repository';
 import type { Database } from '../database/connection';
 import type { Owner } from '../database/owner';
 import { runTransaction } from '../database/transaction';
 import { createNotifications, type NewNotification } from '../notifications/notify';
+
+import { assertPositiveAmountDue } from './bill-rules';
+import { type BillWithKeys, getBill, lockBill } from './bill.repository';
 
 export interface BillChange {
   transaction: Database;

@@ -1,8 +1,9 @@
 import type { BillLine } from '@hongdee/contract/schemas/bill-line';
 
-import type { CalculatedLine } from './bill-calculation';
 import type { Database } from '../database/connection';
 import { createId } from '../database/ids';
+
+import type { CalculatedLine } from './bill-calculation';
 
 export function listBillLines(database: Database, billIds: string[]): Promise<BillLine[]> {
   return database

@@ -12,10 +12,11 @@ import {
 } from '@hongdee/contract/schemas/common';
 
 import type { ServerContext } from '../context';
+import type { AppInstance } from '../http/app-instance';
+
 import { getBill, listBills } from './bill.repository';
 import { correctBill, deleteBill, issueBill } from './bill.service';
 import { recordOfficePayment, reversePayment } from './payment.service';
-import type { AppInstance } from '../http/app-instance';
 
 export function registerBillManagementRoutes(app: AppInstance, context: ServerContext): void {
   const { database, clock } = context;

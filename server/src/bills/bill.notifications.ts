@@ -2,8 +2,9 @@ import { formatDate, formatPeriod } from '@hongdee/contract/date-format';
 import { formatBaht } from '@hongdee/contract/money';
 import type { NotificationType } from '@hongdee/contract/notifications';
 
-import type { BillWithKeys } from './bill.repository';
 import type { NewNotification } from '../notifications/notify';
+
+import type { BillWithKeys } from './bill.repository';
 
 type BillSummary = Pick<BillWithKeys, 'id' | 'userId' | 'period' | 'dueDate' | 'amountDue'>;
 

@@ -4,8 +4,6 @@ import { idSchema, type Page, periodSchema, timestampSchema } from '@hongdee/con
 import type { InferResult, Insertable, Updateable } from 'kysely';
 import { z } from 'zod';
 
-import { listBillLines } from './bill-line.repository';
-import { calculateAmountDue, getBillStatus } from './bill-rules';
 import type { Database } from '../database/connection';
 import { isDuplicateKeyError } from '../database/errors';
 import { groupRows } from '../database/group-rows';
@@ -17,6 +15,9 @@ import { ApiError, requireFound } from '../http/api-error';
 import { listActiveReceipts } from '../receipts/receipt.repository';
 import { listBillSlips } from '../slips/slip.repository';
 import type { TenancyKeys } from '../tenancies/tenancy.repository';
+
+import { listBillLines } from './bill-line.repository';
+import { calculateAmountDue, getBillStatus } from './bill-rules';
 
 export type BillWithKeys = BillResult & TenancyKeys;
 

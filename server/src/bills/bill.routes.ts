@@ -2,8 +2,9 @@ import { billListQuerySchema, billSchema } from '@hongdee/contract/schemas/bill'
 import { createPageSchema, idParamsSchema } from '@hongdee/contract/schemas/common';
 
 import type { ServerContext } from '../context';
-import { getBill, listBills } from './bill.repository';
 import type { AppInstance } from '../http/app-instance';
+
+import { getBill, listBills } from './bill.repository';
 
 export function registerBillRoutes(app: AppInstance, { database, clock }: ServerContext): void {
   app.get(

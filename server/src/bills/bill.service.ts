@@ -3,6 +3,15 @@ import { isDeepStrictEqual } from 'node:util';
 import type { BillResult, CorrectBillInput, IssueBillInput } from '@hongdee/contract/schemas/bill';
 
 import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
+import { createOnce, type CreationResult } from '../database/create-once';
+import type { PropertyOwner } from '../database/owner';
+import { runTransaction } from '../database/transaction';
+import { ApiError, requireFound } from '../http/api-error';
+import { attachMedia, detachMedia } from '../media/media-reference.repository';
+import { createNotifications, deleteNotifications } from '../notifications/notify';
+import { lockApprovedTenancy } from '../tenancies/tenancy.service';
+
 import { calculateBill, type CalculatedLine } from './bill-calculation';
 import { changeBill, notifyAmountDue } from './bill-change';
 import { deleteBillLines, insertBillLines } from './bill-line.repository';
@@ -13,14 +22,6 @@ import {
 } from './bill.notifications';
 import { type BillWithKeys, findBill, getBill, insertBill, lockBill, updateBill } from './bill.repository';
 import { markBillPaid } from './payment.service';
-import type { Database } from '../database/connection';
-import { createOnce, type CreationResult } from '../database/create-once';
-import type { PropertyOwner } from '../database/owner';
-import { runTransaction } from '../database/transaction';
-import { ApiError, requireFound } from '../http/api-error';
-import { attachMedia, detachMedia } from '../media/media-reference.repository';
-import { createNotifications, deleteNotifications } from '../notifications/notify';
-import { lockApprovedTenancy } from '../tenancies/tenancy.service';
 
 function getMeterPhotoKeys(lines: CalculatedLine[]): string[] {
   return lines.flatMap((line) => line.meterPhotoKey ?? []);

@@ -1,9 +1,6 @@
 import { RECEIPT_NUMBER_PREFIX } from '@hongdee/contract/schemas/receipt';
 
 import type { ServerContext } from '../context';
-import { type BillChange, changeBill, notifyAmountDue } from './bill-change';
-import { buildPaymentConfirmedNotification, buildPaymentReversedNotification } from './bill.notifications';
-import { type BillWithKeys, updateBill } from './bill.repository';
 import type { Database } from '../database/connection';
 import type { PropertyOwner } from '../database/owner';
 import { ApiError } from '../http/api-error';
@@ -11,6 +8,10 @@ import { createNotifications } from '../notifications/notify';
 import { incrementCounter } from '../properties/counter.repository';
 import { hasReceipt, insertReceipt, voidReceipt } from '../receipts/receipt.repository';
 import { updateBillSlips } from '../slips/slip.repository';
+
+import { type BillChange, changeBill, notifyAmountDue } from './bill-change';
+import { buildPaymentConfirmedNotification, buildPaymentReversedNotification } from './bill.notifications';
+import { type BillWithKeys, updateBill } from './bill.repository';
 
 const RECEIPT_NUMBER_DIGIT_COUNT = 6;
 

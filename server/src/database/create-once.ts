@@ -1,6 +1,7 @@
+import { ApiError, requireFound } from '../http/api-error';
+
 import { isDuplicateKeyError } from './errors';
 import { createId } from './ids';
-import { ApiError, requireFound } from '../http/api-error';
 
 export interface CreationResult<Resource> {
   resource: Resource;

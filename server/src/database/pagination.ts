@@ -2,8 +2,9 @@ import type { Page, PageQuery } from '@hongdee/contract/schemas/common';
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { z } from 'zod';
 
-import type { Tables } from './tables';
 import { createValidationError } from '../http/api-error';
+
+import type { Tables } from './tables';
 
 /** The keys of `cursorSchema` are the sort columns of `table`, in order. The last one must be unique. */
 export interface SortOrder {

@@ -1,11 +1,12 @@
 import { TEST_PROPERTY } from '@hongdee/dev/fixtures/test-data';
 import { describe, expect, it, vi } from 'vitest';
 
-import { readSnapshot, runTransaction } from './transaction';
 import { incrementCounter } from '../properties/counter.repository';
 import { getProperty } from '../properties/property.repository';
 import { createLandlord } from '../testing/fixtures';
 import { database } from '../testing/test-server';
+
+import { readSnapshot, runTransaction } from './transaction';
 
 function incrementReceiptNumber(propertyId) {
   return runTransaction(database, (transaction) =>

@@ -2,8 +2,9 @@ import { noContentSchema } from '@hongdee/contract/schemas/common';
 import { deviceSchema } from '@hongdee/contract/schemas/notification';
 
 import type { ServerContext } from '../context';
-import { saveDevice } from './device.repository';
 import type { AppInstance } from '../http/app-instance';
+
+import { saveDevice } from './device.repository';
 
 export function registerDeviceRoutes(app: AppInstance, { database, clock }: ServerContext): void {
   app.put(

@@ -1,10 +1,11 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
-import { deliverEmails } from './email-outbox';
-import { createSmtpSender } from './smtp-sender';
 import { enqueueTestEmail } from '../testing/delivery-fixtures';
 import { startSmtpListener } from '../testing/smtp-listener';
 import { clock, context, database } from '../testing/test-server';
+
+import { deliverEmails } from './email-outbox';
+import { createSmtpSender } from './smtp-sender';
 
 const listener = await startSmtpListener();
 const emailSender = createSmtpSender({ smtpUrl: listener.url, from: 'no-reply@example.com' });

@@ -1,7 +1,8 @@
-import { type EmailMessage, EmailRefusedError } from './email-sender';
 import type { Database } from '../database/connection';
 import { drainOutbox, type Outbox } from '../worker/outbox';
 import type { WorkerContext } from '../worker/worker-context';
+
+import { type EmailMessage, EmailRefusedError } from './email-sender';
 
 // A batch is sent concurrently, so its size is also the number of SMTP connections.
 const EMAIL_OUTBOX: Outbox = { table: 'email_outbox', batchSize: 5, deliverRows: deliverEmailRows };

@@ -1,7 +1,8 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { createSmtpSender } from './smtp-sender';
 import { startSmtpListener } from '../testing/smtp-listener';
+
+import { createSmtpSender } from './smtp-sender';
 
 const LOGIN = { username: 'mailer@example.com', password: 'p@ss:word/#1' };
 const MESSAGE = { to: 'tenant@example.com', subject: 'รหัสยืนยัน', text: '123456\n' };

@@ -1,8 +1,9 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 
+import { startSmtpListener } from '../testing/smtp-listener';
+
 import { EmailRefusedError } from './email-sender';
 import { createSmtpSender } from './smtp-sender';
-import { startSmtpListener } from '../testing/smtp-listener';
 
 const SENDER_ADDRESS = 'no-reply@example.com';
 const MESSAGE = {

@@ -2,8 +2,9 @@ import { createPageSchema } from '@hongdee/contract/schemas/common';
 import { eventListQuerySchema, eventSchema } from '@hongdee/contract/schemas/event';
 
 import type { ServerContext } from '../context';
-import { listEvents } from './event.repository';
 import type { AppInstance } from '../http/app-instance';
+
+import { listEvents } from './event.repository';
 
 export function registerEventManagementRoutes(app: AppInstance, { database }: ServerContext): void {
   app.get(

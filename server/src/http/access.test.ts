@@ -1,10 +1,5 @@
 import { describe, expect, it } from 'vitest';
 
-import { MANAGEMENT_ACCESS, PUBLIC_ACCESS, TENANT_ACCESS } from './testing/access-table';
-import { MANAGEMENT_SAMPLES } from './testing/management-samples';
-import { PUBLIC_SAMPLES } from './testing/public-samples';
-import { type SampleRequest, sendRequest, type Tenant } from './testing/sample-request';
-import { TENANT_SAMPLES } from './testing/tenant-samples';
 import { createSession, revokeSession } from '../auth/session.service';
 import { rotateApiKey } from '../properties/property.service';
 import { buildServer } from '../server';
@@ -16,6 +11,12 @@ import {
   createPendingTenant,
 } from '../testing/fixtures';
 import { clock, context, database } from '../testing/test-server';
+
+import { MANAGEMENT_ACCESS, PUBLIC_ACCESS, TENANT_ACCESS } from './testing/access-table';
+import { MANAGEMENT_SAMPLES } from './testing/management-samples';
+import { PUBLIC_SAMPLES } from './testing/public-samples';
+import { type SampleRequest, sendRequest, type Tenant } from './testing/sample-request';
+import { TENANT_SAMPLES } from './testing/tenant-samples';
 
 type TokensByCaller = Record<string, string | undefined>;
 

@@ -1,7 +1,5 @@
 import type { FastifyRequest, RouteOptions } from 'fastify';
 
-import { ApiError } from './api-error';
-import type { AppInstance } from './app-instance';
 import { verifyAccessToken } from '../auth/access-token';
 import { findSession, type Session } from '../auth/session.repository';
 import type { ServerContext } from '../context';
@@ -10,6 +8,9 @@ import { hashApiKey } from '../properties/api-key';
 import { findPropertyIdByApiKeyHash } from '../properties/property.repository';
 import { createRequestLimiter, type RequestLimiter } from '../rate-limits/rate-limiter';
 import { hasEndedTenancy, type TenancyKeys } from '../tenancies/tenancy.repository';
+
+import { ApiError } from './api-error';
+import type { AppInstance } from './app-instance';
 
 /**
  * What a route requires of its caller.

@@ -1,9 +1,10 @@
 import { MAX_JSON_BODY_BYTES } from '@hongdee/contract/limits';
 import { describe, expect, it } from 'vitest';
 
-import { MAX_JSON_DEPTH } from './body-parsers';
 import { createLandlord, createUnpaidBill } from '../testing/fixtures';
 import { app } from '../testing/test-server';
+
+import { MAX_JSON_DEPTH } from './body-parsers';
 
 function postPayload({ apiKey }, url, payload, contentType = 'application/json') {
   const headers = { authorization: `Bearer ${apiKey}`, 'content-type': contentType };

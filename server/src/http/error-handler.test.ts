@@ -5,11 +5,12 @@ import { fastify } from 'fastify';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
-import { ApiError } from './api-error';
-import { handleError } from './error-handler';
 import { runTransaction } from '../database/transaction';
 import { createLandlord } from '../testing/fixtures';
 import { app, database } from '../testing/test-server';
+
+import { ApiError } from './api-error';
+import { handleError } from './error-handler';
 
 function callHandler(handler) {
   return fastify().setErrorHandler(handleError).get('/', handler).inject('/');

@@ -1,8 +1,9 @@
 import { ERROR_STATUS_CODES } from '@hongdee/contract/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { ApiError, createValidationError } from './api-error';
 import { isDatabaseUnavailableError } from '../database/errors';
+
+import { ApiError, createValidationError } from './api-error';
 
 const MAX_REPORTED_FIELD_COUNT = 20;
 

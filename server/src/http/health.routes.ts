@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { ServerContext } from '../context';
+
 import type { AppInstance } from './app-instance';
 
 export function registerHealthRoutes(app: AppInstance, { database }: ServerContext): void {

@@ -6,13 +6,14 @@ import { TEST_START_TIME } from '@hongdee/dev/fixtures/test-data';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { createImage } from '../media/testing/sample-files';
+import { app } from '../testing/test-server';
+
 import { malformedValueArbitrary } from './testing/arbitraries';
 import { MANAGEMENT_SAMPLES } from './testing/management-samples';
 import { PUBLIC_SAMPLES } from './testing/public-samples';
 import { getRightfulToken, type SampleRequest, sendRequest } from './testing/sample-request';
 import { TENANT_SAMPLES } from './testing/tenant-samples';
-import { createImage } from '../media/testing/sample-files';
-import { app } from '../testing/test-server';
 
 const SEED = 2027;
 const RUN_COUNT = 15;

@@ -12,11 +12,12 @@ import { SAMPLE_IMAGE } from '@hongdee/dev/fixtures/sample-image';
 import { TEST_BILL } from '@hongdee/dev/fixtures/test-data';
 import { describe, expect, it } from 'vitest';
 
-import { MAX_JSON_DEPTH } from './body-parsers';
-import { apiUrl, publicClient, registerTenant, REQUESTS_PER_USER } from './testing/production-server';
 import { createImage } from '../media/testing/sample-files';
 import { RATE_LIMITS } from '../rate-limits/rate-limits';
 import { countOutcomes, REQUEST_COUNT, startConcurrently } from '../testing/concurrent-requests';
+
+import { MAX_JSON_DEPTH } from './body-parsers';
+import { apiUrl, publicClient, registerTenant, REQUESTS_PER_USER } from './testing/production-server';
 
 const WIDE_IMAGE = await createImage(MAX_IMAGE_SIDE_PIXELS + 1, 1)
   .png()

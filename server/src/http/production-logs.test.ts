@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { environment } from '../testing/production-environment';
+
 import {
   PASSWORD,
   publicClient,
@@ -7,7 +9,6 @@ import {
   registerTenant,
   serverProcess,
 } from './testing/production-server';
-import { environment } from '../testing/production-environment';
 
 function waitForResponseLog({ headers }) {
   return serverProcess.waitForLog(new RegExp(`"reqId":"${headers['x-request-id']}","res"`));

@@ -1,13 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
+import { createApprovedTenant, createLandlord } from '../testing/fixtures';
+import { clock } from '../testing/test-server';
+
 import {
   createIssuedDocument,
   LAST_MINUTE_OF_RESPOND_BY,
   MIDNIGHT_AFTER_RESPOND_BY,
   TEST_RENEWAL,
 } from './testing/lease-fixtures';
-import { createApprovedTenant, createLandlord } from '../testing/fixtures';
-import { clock } from '../testing/test-server';
 
 describe('GET /lease', () => {
   it('pages newest first', async () => {

@@ -1,12 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
+import { createApprovedTenant } from '../testing/fixtures';
+import { clock } from '../testing/test-server';
+
 import {
   createIssuedDocument,
   LAST_MINUTE_OF_RESPOND_BY,
   MIDNIGHT_AFTER_RESPOND_BY,
 } from './testing/lease-fixtures';
-import { createApprovedTenant } from '../testing/fixtures';
-import { clock } from '../testing/test-server';
 
 describe.each([
   { decision: 'accept', status: 'accepted', oppositeDecision: 'decline' },

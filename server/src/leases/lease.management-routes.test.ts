@@ -2,18 +2,19 @@ import { SAMPLE_IMAGE } from '@hongdee/dev/fixtures/sample-image';
 import { describe, expect, it } from 'vitest';
 
 import {
-  createIssuedDocument,
-  LAST_MINUTE_OF_RESPOND_BY,
-  MIDNIGHT_AFTER_RESPOND_BY,
-  TEST_RENEWAL,
-} from './testing/lease-fixtures';
-import {
   createApprovedTenant,
   createLandlord,
   createPendingTenant,
   listStoredNotifications,
 } from '../testing/fixtures';
 import { clock } from '../testing/test-server';
+
+import {
+  createIssuedDocument,
+  LAST_MINUTE_OF_RESPOND_BY,
+  MIDNIGHT_AFTER_RESPOND_BY,
+  TEST_RENEWAL,
+} from './testing/lease-fixtures';
 
 const CREATE_REQUEST = { method: 'POST', url: '/lease-documents' };
 

@@ -6,9 +6,10 @@ import {
 } from '@hongdee/contract/schemas/lease';
 
 import type { ServerContext } from '../context';
+import type { AppInstance } from '../http/app-instance';
+
 import { getLeaseDocument, listLeaseDocuments } from './lease.repository';
 import { deleteLeaseDocument, issueLeaseDocument } from './lease.service';
-import type { AppInstance } from '../http/app-instance';
 
 export function registerLeaseManagementRoutes(app: AppInstance, context: ServerContext): void {
   const { database, clock } = context;

@@ -6,9 +6,10 @@ import {
 } from '@hongdee/contract/schemas/lease';
 
 import type { ServerContext } from '../context';
+import type { AppInstance } from '../http/app-instance';
+
 import { listLeaseDocuments } from './lease.repository';
 import { respondToLeaseDocument } from './lease.service';
-import type { AppInstance } from '../http/app-instance';
 
 export function registerLeaseRoutes(app: AppInstance, context: ServerContext): void {
   app.get(

@@ -5,14 +5,6 @@ import type {
 } from '@hongdee/contract/schemas/lease';
 
 import type { ServerContext } from '../context';
-import { buildLeaseDocumentNotification } from './lease.notifications';
-import {
-  findLeaseDocument,
-  getLeaseDocument,
-  insertLeaseDocument,
-  lockLeaseDocument,
-  updateLeaseDocument,
-} from './lease.repository';
 import { createOnce, type CreationResult } from '../database/create-once';
 import type { PropertyOwner } from '../database/owner';
 import { runTransaction } from '../database/transaction';
@@ -22,6 +14,15 @@ import { attachMedia, detachMedia } from '../media/media-reference.repository';
 import { createNotifications, deleteNotifications } from '../notifications/notify';
 import type { TenancyKeys } from '../tenancies/tenancy.repository';
 import { lockApprovedTenancy } from '../tenancies/tenancy.service';
+
+import { buildLeaseDocumentNotification } from './lease.notifications';
+import {
+  findLeaseDocument,
+  getLeaseDocument,
+  insertLeaseDocument,
+  lockLeaseDocument,
+  updateLeaseDocument,
+} from './lease.repository';
 
 const OUTCOME_BY_DECISION = {
   accept: { status: 'accepted', eventType: 'lease_accepted' },

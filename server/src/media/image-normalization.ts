@@ -2,8 +2,9 @@ import { MAX_IMAGE_SIDE_PIXELS, MAX_MANAGEMENT_IMAGE_PIXELS } from '@hongdee/con
 import { isTenantMediaPurpose, type MediaPurpose } from '@hongdee/contract/schemas/media';
 import sharp, { type Metadata } from 'sharp';
 
-import type { ImageExtension } from './file-format';
 import { ApiError } from '../http/api-error';
+
+import type { ImageExtension } from './file-format';
 
 /** An A4 page at 200 dpi. */
 const MAX_LEASE_SIDE_PIXELS = 2340;

@@ -1,13 +1,14 @@
 import type { MediaPurpose } from '@hongdee/contract/schemas/media';
 
 import type { ServerContext } from '../context';
-import { hasMediaReference } from './media-reference.repository';
-import { findMedia } from './media.repository';
 import type { Database } from '../database/connection';
 import type { PropertyOwner } from '../database/owner';
 import type { MediaTable } from '../database/tables/media';
 import { ApiError } from '../http/api-error';
 import type { FileResponse } from '../http/file-response';
+
+import { hasMediaReference } from './media-reference.repository';
+import { findMedia } from './media.repository';
 
 interface TenantReader {
   userId: string;

@@ -2,10 +2,11 @@ import { isTenantMediaPurpose, type MediaPurpose } from '@hongdee/contract/schem
 import { SAMPLE_IMAGE } from '@hongdee/dev/fixtures/sample-image';
 import { describe, expect, it } from 'vitest';
 
-import { attachMedia, detachMedia } from './media-reference.repository';
 import { createId } from '../database/ids';
 import { createApprovedTenant, createLandlord } from '../testing/fixtures';
 import { app, clock, database } from '../testing/test-server';
+
+import { attachMedia, detachMedia } from './media-reference.repository';
 
 const MEDIA_NOT_FOUND = { status: 404, code: 'MEDIA_NOT_FOUND' };
 const PNG_FILE = { contentType: 'image/png' };

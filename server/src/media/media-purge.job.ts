@@ -1,8 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { claimMediaForPurge, deleteMedia } from './media.repository';
 import { runTransaction } from '../database/transaction';
 import type { WorkerContext } from '../worker/worker-context';
+
+import { claimMediaForPurge, deleteMedia } from './media.repository';
 
 const RETENTION_DAYS = 30;
 const BATCH_SIZE = 20;

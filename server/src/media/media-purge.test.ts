@@ -1,16 +1,17 @@
 import { SAMPLE_IMAGE } from '@hongdee/dev/fixtures/sample-image';
 import { describe, expect, it, vi } from 'vitest';
 
+import { createId } from '../database/ids';
+import { runTransaction } from '../database/transaction';
+import { createApprovedTenant, createSubmittedSlip, createUnpaidBill } from '../testing/fixtures';
+import { clock, context, database } from '../testing/test-server';
+
 import { purgeUnreferencedMedia } from './media-purge.job';
 import { attachMedia, detachMedia } from './media-reference.repository';
 import type { MediaStorage } from './media-storage';
 import { storeUpload } from './media-upload.service';
 import { expireUnreferencedUploads } from './media.repository';
 import { buildIncomingFile } from './testing/sample-files';
-import { createId } from '../database/ids';
-import { runTransaction } from '../database/transaction';
-import { createApprovedTenant, createSubmittedSlip, createUnpaidBill } from '../testing/fixtures';
-import { clock, context, database } from '../testing/test-server';
 
 const { mediaStorage } = context;
 const STORED = { hasRow: true, hasFile: true };

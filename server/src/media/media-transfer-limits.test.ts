@@ -4,11 +4,12 @@ import { MAX_IMAGE_BYTES, MAX_MANAGEMENT_FILE_BYTES } from '@hongdee/contract/li
 import { SAMPLE_IMAGE } from '@hongdee/dev/fixtures/sample-image';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { SAMPLE_PDF } from './testing/sample-files';
 import { DOWNLOAD_CONCURRENCY_PER_CALLER } from '../http/file-response';
 import { MAX_TASKS_PER_CALLER } from '../rate-limits/caller-queue';
 import { createAccessToken, createApprovedTenant, createLandlord } from '../testing/fixtures';
 import { apiUrl, context } from '../testing/test-server';
+
+import { SAMPLE_PDF } from './testing/sample-files';
 
 const WAIT_OPTIONS = { timeout: 30_000, interval: 500 };
 const LARGEST_PDF = Buffer.alloc(MAX_MANAGEMENT_FILE_BYTES, SAMPLE_PDF);

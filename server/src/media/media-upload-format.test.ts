@@ -3,8 +3,9 @@ import { SAMPLE_IMAGE } from '@hongdee/dev/fixtures/sample-image';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
-import { createImage, SAMPLE_PDF } from './testing/sample-files';
 import { createApprovedTenant, createLandlord } from '../testing/fixtures';
+
+import { createImage, SAMPLE_PDF } from './testing/sample-files';
 
 const UNSUPPORTED_MEDIA_TYPE = { status: 415, code: 'UNSUPPORTED_MEDIA_TYPE' };
 const IMAGE_TOO_LARGE = { status: 413, code: 'IMAGE_TOO_LARGE' };

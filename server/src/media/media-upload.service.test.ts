@@ -1,10 +1,11 @@
 import { MAX_MANAGEMENT_FILE_BYTES } from '@hongdee/contract/limits';
 import { describe, expect, it, vi } from 'vitest';
 
-import { storeUpload } from './media-upload.service';
 import { createLandlord } from '../testing/fixtures';
-import { buildIncomingFile, SAMPLE_PDF } from './testing/sample-files';
 import { context } from '../testing/test-server';
+
+import { storeUpload } from './media-upload.service';
+import { buildIncomingFile, SAMPLE_PDF } from './testing/sample-files';
 
 describe('storeUpload', () => {
   it('refuses a sixth 10 MiB file while five wait for the storage', async () => {

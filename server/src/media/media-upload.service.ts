@@ -3,14 +3,15 @@ import { isTenantMediaPurpose, type MediaPurpose, type UploadedMedia } from '@ho
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { ServerContext } from '../context';
+import { createId } from '../database/ids';
+import { ApiError } from '../http/api-error';
+
 import { CONTENT_TYPES, detectExtension, type FileExtension, isCompletePdf } from './file-format';
 import { normalizeImage } from './image-normalization';
 import { insertMedia, markMediaStored } from './media.repository';
 import type { IncomingFile } from './multipart-upload';
 import { readSlipReference, type SlipReference } from './slip-qr';
 import { createUploadQueue } from './upload-queue';
-import { createId } from '../database/ids';
-import { ApiError } from '../http/api-error';
 
 interface Upload {
   file: IncomingFile;

@@ -7,11 +7,12 @@ import {
 } from '@hongdee/contract/schemas/media';
 
 import type { ServerContext } from '../context';
+import type { AppInstance } from '../http/app-instance';
+import { sendFile } from '../http/file-response';
+
 import { getMediaFile } from './media-download.service';
 import { storeUpload } from './media-upload.service';
 import { getIncomingFile } from './multipart-upload';
-import type { AppInstance } from '../http/app-instance';
-import { sendFile } from '../http/file-response';
 
 export function registerMediaRoutes(app: AppInstance, context: ServerContext): void {
   app.post(

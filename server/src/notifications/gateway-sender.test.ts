@@ -1,7 +1,8 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { createGatewaySender } from './gateway-sender';
 import { startMockGateway } from '../testing/mock-gateway';
+
+import { createGatewaySender } from './gateway-sender';
 
 const MESSAGE = {
   id: '1',

@@ -2,8 +2,9 @@ import { createPageSchema, noContentSchema, pageQuerySchema } from '@hongdee/con
 import { notificationSchema, readNotificationsSchema } from '@hongdee/contract/schemas/notification';
 
 import type { ServerContext } from '../context';
-import { listNotifications, markNotificationsRead } from './notification.repository';
 import type { AppInstance } from '../http/app-instance';
+
+import { listNotifications, markNotificationsRead } from './notification.repository';
 
 // `session` access lets a user with no approved tenancy read the decision on a room request.
 export function registerNotificationRoutes(app: AppInstance, { database, clock }: ServerContext): void {

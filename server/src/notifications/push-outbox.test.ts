@@ -1,9 +1,6 @@
 import { NOTIFICATION_TYPES } from '@hongdee/contract/notifications';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
-import { createGatewaySender } from './gateway-sender';
-import { deleteNotifications } from './notify';
-import { deliverPushes } from './push-outbox';
 import {
   createUserWithDevice,
   getSentPushes,
@@ -12,6 +9,10 @@ import {
 } from '../testing/delivery-fixtures';
 import { startMockGateway } from '../testing/mock-gateway';
 import { clock, context, database } from '../testing/test-server';
+
+import { createGatewaySender } from './gateway-sender';
+import { deleteNotifications } from './notify';
+import { deliverPushes } from './push-outbox';
 
 const gateway = await startMockGateway();
 const gatewayContext = { ...context, pushSender: createGatewaySender({ gatewayUrl: gateway.url }) };

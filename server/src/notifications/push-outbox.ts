@@ -1,11 +1,12 @@
 import { CHANNEL_BY_NOTIFICATION_TYPE, type NotificationType } from '@hongdee/contract/notifications';
 import type { NotifyPrefs } from '@hongdee/contract/schemas/user';
 
-import type { PushMessage } from './push-sender';
 import type { Database } from '../database/connection';
 import { deleteDevices } from '../devices/device.repository';
 import { drainOutbox, type Outbox } from '../worker/outbox';
 import type { WorkerContext } from '../worker/worker-context';
+
+import type { PushMessage } from './push-sender';
 
 const PUSH_OUTBOX: Outbox = { table: 'push_outbox', batchSize: 100, deliverRows: deliverPushRows };
 

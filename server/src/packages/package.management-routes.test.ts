@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { SAMPLE_IMAGE } from '@hongdee/dev/fixtures/sample-image';
 import { describe, expect, it } from 'vitest';
 
-import { createWaitingPackage } from './testing/package-fixtures';
 import { startConcurrently } from '../testing/concurrent-requests';
 import { createApprovedTenant, createLandlord, createPendingTenant } from '../testing/fixtures';
 import { clock } from '../testing/test-server';
+
+import { createWaitingPackage } from './testing/package-fixtures';
 
 async function createPackageWithPhoto() {
   const tenant = await createApprovedTenant();

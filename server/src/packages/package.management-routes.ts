@@ -6,9 +6,10 @@ import {
 } from '@hongdee/contract/schemas/package';
 
 import type { ServerContext } from '../context';
+import type { AppInstance } from '../http/app-instance';
+
 import { getPackage, listPackages } from './package.repository';
 import { createPackage, deletePackage } from './package.service';
-import type { AppInstance } from '../http/app-instance';
 
 export function registerPackageManagementRoutes(app: AppInstance, context: ServerContext): void {
   app.get(

@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
-import { createWaitingPackage } from './testing/package-fixtures';
 import { startConcurrently } from '../testing/concurrent-requests';
 import { createApprovedTenant, createPendingTenant } from '../testing/fixtures';
 import { clock } from '../testing/test-server';
+
+import { createWaitingPackage } from './testing/package-fixtures';
 
 describe('GET /packages', () => {
   it.each([1, 2, 3])('lists waiting first and then newest first, in pages of %i', async (limit) => {

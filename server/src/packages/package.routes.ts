@@ -2,9 +2,10 @@ import { createPageSchema, idParamsSchema } from '@hongdee/contract/schemas/comm
 import { packageListQuerySchema, packageSchema } from '@hongdee/contract/schemas/package';
 
 import type { ServerContext } from '../context';
+import type { AppInstance } from '../http/app-instance';
+
 import { listPackages } from './package.repository';
 import { collectPackage } from './package.service';
-import type { AppInstance } from '../http/app-instance';
 
 export function registerPackageRoutes(app: AppInstance, context: ServerContext): void {
   app.get(

@@ -1,8 +1,6 @@
 import type { CreatePackageInput, PackageResult } from '@hongdee/contract/schemas/package';
 
 import type { ServerContext } from '../context';
-import { buildPackageArrivedNotification } from './package.notifications';
-import { findPackage, getPackage, insertPackage, lockPackage, updatePackage } from './package.repository';
 import { createOnce, type CreationResult } from '../database/create-once';
 import type { PropertyOwner } from '../database/owner';
 import { runTransaction } from '../database/transaction';
@@ -12,6 +10,9 @@ import { attachMedia, detachMedia } from '../media/media-reference.repository';
 import { createNotifications, deleteNotifications } from '../notifications/notify';
 import type { TenancyKeys } from '../tenancies/tenancy.repository';
 import { lockApprovedTenancy } from '../tenancies/tenancy.service';
+
+import { buildPackageArrivedNotification } from './package.notifications';
+import { findPackage, getPackage, insertPackage, lockPackage, updatePackage } from './package.repository';
 
 export function createPackage(
   { database, clock }: ServerContext,

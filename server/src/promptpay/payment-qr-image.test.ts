@@ -6,8 +6,9 @@ import { MAX_AMOUNT, MAX_ROOM_NUMBER_LENGTH } from '@hongdee/contract/limits';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 
-import { renderPaymentQr } from './payment-qr-image';
 import { decodeQrCodes } from '../media/qr-decoder';
+
+import { renderPaymentQr } from './payment-qr-image';
 
 const PAYMENT = {
   promptPay: { type: 'phone', id: '0000000000' },

@@ -3,9 +3,10 @@ import { idParamsSchema } from '@hongdee/contract/schemas/common';
 import { createFileResponseSchema } from '@hongdee/contract/schemas/media';
 
 import type { ServerContext } from '../context';
-import { createPaymentQr } from './payment-qr.service';
 import type { AppInstance } from '../http/app-instance';
 import { sendFile } from '../http/file-response';
+
+import { createPaymentQr } from './payment-qr.service';
 
 export function registerPaymentQrRoutes(app: AppInstance, context: ServerContext): void {
   app.get(

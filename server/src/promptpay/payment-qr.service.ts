@@ -2,10 +2,11 @@ import type { Session } from '../auth/session.repository';
 import { assertTenantCanWrite } from '../bills/bill-rules';
 import { getBill } from '../bills/bill.repository';
 import type { ServerContext } from '../context';
-import { renderPaymentQr } from './payment-qr-image';
 import { ApiError } from '../http/api-error';
 import { getProperty } from '../properties/property.repository';
 import { findUser, requireUser } from '../users/user.repository';
+
+import { renderPaymentQr } from './payment-qr-image';
 
 /** Returns the PNG, provided that `expectedAmount`, which the app shows beside it, is still the amount due. */
 export async function createPaymentQr(

@@ -4,10 +4,11 @@ import { TEST_BILL } from '@hongdee/dev/fixtures/test-data';
 import { parse } from 'promptparse';
 import { describe, expect, it } from 'vitest';
 
-import { renderPaymentQr } from './payment-qr-image';
 import { decodeQrCodes } from '../media/qr-decoder';
 import { createApprovedTenant, createUnpaidBill } from '../testing/fixtures';
 import { database } from '../testing/test-server';
+
+import { renderPaymentQr } from './payment-qr-image';
 
 /** From dtinth/promptpay-qr: phone 000-000-0000 and 4.22 baht. */
 const PUBLIC_VECTOR = '00020101021229370016A000000677010111011300660000000005802TH530376454044.226304E469';

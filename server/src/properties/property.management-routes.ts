@@ -1,8 +1,9 @@
 import { propertySchema, updatePropertySchema } from '@hongdee/contract/schemas/property';
 
 import type { ServerContext } from '../context';
-import { getProperty, updateProperty } from './property.repository';
 import type { AppInstance } from '../http/app-instance';
+
+import { getProperty, updateProperty } from './property.repository';
 
 export function registerPropertyManagementRoutes(app: AppInstance, { database }: ServerContext): void {
   app.get(

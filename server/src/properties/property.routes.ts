@@ -1,9 +1,10 @@
 import { propertyCodeParamsSchema, propertyLookupSchema } from '@hongdee/contract/schemas/property';
 
 import type { ServerContext } from '../context';
-import { lookUpProperty } from './property.service';
 import type { AppInstance } from '../http/app-instance';
 import { listOpenRooms } from '../rooms/room.repository';
+
+import { lookUpProperty } from './property.service';
 
 export function registerPropertyRoutes(app: AppInstance, context: ServerContext): void {
   app.get(

@@ -4,13 +4,14 @@ import { PROPERTY_CODE_LENGTH } from '@hongdee/contract/limits';
 import type { CreatePropertyInput, Property } from '@hongdee/contract/schemas/property';
 
 import type { ServerContext } from '../context';
-import { generateApiKey, hashApiKey } from './api-key';
-import { findPropertyByCode, insertProperty, updateApiKeyHash } from './property.repository';
 import type { Database } from '../database/connection';
 import { isDuplicateKeyError } from '../database/errors';
 import { createId } from '../database/ids';
 import { runTransaction } from '../database/transaction';
 import { ApiError } from '../http/api-error';
+
+import { generateApiKey, hashApiKey } from './api-key';
+import { findPropertyByCode, insertProperty, updateApiKeyHash } from './property.repository';
 
 // Omits 0, O, 1, I and L, which tenants confuse when they copy a code from paper.
 const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';

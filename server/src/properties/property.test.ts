@@ -2,7 +2,6 @@ import { ManagementClient } from '@hongdee/dev/clients/management-client';
 import { TEST_PROPERTY } from '@hongdee/dev/fixtures/test-data';
 import { describe, expect, it } from 'vitest';
 
-import { rotateApiKey } from './property.service';
 import {
   createApprovedTenant,
   createLandlord,
@@ -11,6 +10,8 @@ import {
   createUnpaidBill,
 } from '../testing/fixtures';
 import { apiUrl, database } from '../testing/test-server';
+
+import { rotateApiKey } from './property.service';
 
 describe('GET /property/:code', () => {
   it('returns the name and rooms, and no bank details', async () => {

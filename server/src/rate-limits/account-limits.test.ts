@@ -1,6 +1,5 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { RATE_LIMITS, type RateLimitName } from './rate-limits';
 import {
   createAccount,
   createUnverifiedRegistration,
@@ -16,6 +15,8 @@ import {
 } from '../testing/account-fixtures';
 import { countOutcomes, startConcurrently } from '../testing/concurrent-requests';
 import { app, database } from '../testing/test-server';
+
+import { RATE_LIMITS, type RateLimitName } from './rate-limits';
 
 function exhaustLogins(email: string) {
   return countOutcomes(startConcurrently(() => submitLogin(email, 'ผิด'), 10));

@@ -3,8 +3,9 @@ import { createHash } from 'node:crypto';
 import type { Pool } from 'mysql2';
 import { RateLimiterMemory, RateLimiterMySQL, RateLimiterRes } from 'rate-limiter-flexible';
 
-import { RATE_LIMITS, type RateLimitName, REQUEST_RATE_LIMITS } from './rate-limits';
 import { ApiError } from '../http/api-error';
+
+import { RATE_LIMITS, type RateLimitName, REQUEST_RATE_LIMITS } from './rate-limits';
 
 /** Takes its own connection, so call it outside a transaction. `subject` is a user id or an address. */
 export interface RateLimiter {

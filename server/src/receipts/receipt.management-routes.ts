@@ -2,8 +2,9 @@ import { createPageSchema, idParamsSchema, pageQuerySchema } from '@hongdee/cont
 import { receiptSchema } from '@hongdee/contract/schemas/receipt';
 
 import type { ServerContext } from '../context';
-import { getReceipt, listReceipts } from './receipt.repository';
 import type { AppInstance } from '../http/app-instance';
+
+import { getReceipt, listReceipts } from './receipt.repository';
 
 export function registerReceiptManagementRoutes(app: AppInstance, { database }: ServerContext): void {
   app.get(

@@ -2,8 +2,9 @@ import { idParamsSchema } from '@hongdee/contract/schemas/common';
 import { receiptSchema } from '@hongdee/contract/schemas/receipt';
 
 import type { ServerContext } from '../context';
-import { getReceipt } from './receipt.repository';
 import type { AppInstance } from '../http/app-instance';
+
+import { getReceipt } from './receipt.repository';
 
 export function registerReceiptRoutes(app: AppInstance, { database }: ServerContext): void {
   app.get(

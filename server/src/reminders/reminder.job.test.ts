@@ -1,12 +1,13 @@
 import { TEST_BILL } from '@hongdee/dev/fixtures/test-data';
 import { describe, expect, it } from 'vitest';
 
-import { createDueReminders } from './reminder.job';
 import { createId } from '../database/ids';
 import { deliverPushes } from '../notifications/push-outbox';
 import { getSentPushes, registerTestDevice } from '../testing/delivery-fixtures';
 import { createSubmittedSlip, createUnpaidBill } from '../testing/fixtures';
 import { clock, context, database } from '../testing/test-server';
+
+import { createDueReminders } from './reminder.job';
 
 // TEST_BILL is due on 2027-01-11, and reminderDaysBefore defaults to 3.
 const REMINDER_TIME = '2027-01-08T09:00';

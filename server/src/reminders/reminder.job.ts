@@ -1,6 +1,5 @@
 import { getBangkokDate, getBangkokInstant } from '@hongdee/contract/dates';
 
-import { claimReminders, listBillsToRemind } from './reminder.repository';
 import { calculateAmountDue } from '../bills/bill-rules';
 import { buildReminderNotification } from '../bills/bill.notifications';
 import type { ServerContext } from '../context';
@@ -8,6 +7,8 @@ import { groupRows } from '../database/group-rows';
 import { runTransaction } from '../database/transaction';
 import { createNotifications } from '../notifications/notify';
 import { listBillSlips } from '../slips/slip.repository';
+
+import { claimReminders, listBillsToRemind } from './reminder.repository';
 
 // A reminder is due at the start of the window. One that was missed goes out before its end, never at night.
 const WINDOW_START_TIME = '09:00';

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { createSubmittedRepair } from './testing/repair-fixtures';
 import { createApprovedTenant } from '../testing/fixtures';
 import { clock } from '../testing/test-server';
+
+import { createSubmittedRepair } from './testing/repair-fixtures';
 
 describe('POST /repairs/:id/cancel', () => {
   it('cancels a submitted repair', async () => {

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { createSubmittedRepair, TEST_REPAIR } from './testing/repair-fixtures';
 import { createApprovedTenant, createLandlord } from '../testing/fixtures';
 import { clock } from '../testing/test-server';
+
+import { createSubmittedRepair, TEST_REPAIR } from './testing/repair-fixtures';
 
 describe('GET /repairs and /repairs/:id', () => {
   it('pages newest first, also through repairs with one createdAt', async () => {

@@ -4,13 +4,14 @@ import type { TenantClient } from '@hongdee/dev/clients/tenant-client';
 import { SAMPLE_IMAGE } from '@hongdee/dev/fixtures/sample-image';
 import { describe, expect, it } from 'vitest';
 
-import { removeRepairPhotos } from './repair.repository';
-import { createSubmittedRepair, TEST_REPAIR } from './testing/repair-fixtures';
 import { runTransaction } from '../database/transaction';
 import { RATE_LIMITS } from '../rate-limits/rate-limits';
 import { startConcurrently } from '../testing/concurrent-requests';
 import { createApprovedTenant, createPendingTenant } from '../testing/fixtures';
 import { clock, context, database } from '../testing/test-server';
+
+import { removeRepairPhotos } from './repair.repository';
+import { createSubmittedRepair, TEST_REPAIR } from './testing/repair-fixtures';
 
 async function uploadPhotos(tenantClient: TenantClient, photoCount: number) {
   const photoKeys = [];

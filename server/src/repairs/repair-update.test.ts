@@ -1,10 +1,11 @@
 import { MAX_REPAIR_NOTE_COUNT } from '@hongdee/contract/limits';
 import { describe, expect, it } from 'vitest';
 
-import { createSubmittedRepair } from './testing/repair-fixtures';
 import { REQUEST_COUNT, startConcurrently } from '../testing/concurrent-requests';
 import { createLandlord } from '../testing/fixtures';
 import { clock, database } from '../testing/test-server';
+
+import { createSubmittedRepair } from './testing/repair-fixtures';
 
 const NOTE = 'ช่างจะเข้าพรุ่งนี้ 10 โมง';
 

@@ -1,9 +1,10 @@
 import type { Locale } from '@hongdee/contract/locales';
 import type { RepairStatus, UpdateRepairInput } from '@hongdee/contract/schemas/repair';
 
-import type { RepairWithKeys } from './repair.repository';
 import { createExcerpt } from '../notifications/excerpt';
 import type { NewNotification } from '../notifications/notify';
+
+import type { RepairWithKeys } from './repair.repository';
 
 const TITLES_BY_STATUS: Record<RepairStatus, Record<Locale, string>> = {
   submitted: { th: 'ส่งเรื่องแจ้งซ่อมแล้ว', en: 'Your repair request was sent' },

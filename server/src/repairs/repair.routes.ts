@@ -2,9 +2,10 @@ import { createPageSchema, idParamsSchema } from '@hongdee/contract/schemas/comm
 import { repairListQuerySchema, repairSchema, submitRepairSchema } from '@hongdee/contract/schemas/repair';
 
 import type { ServerContext } from '../context';
+import type { AppInstance } from '../http/app-instance';
+
 import { getRepair, listRepairs } from './repair.repository';
 import { cancelRepair, submitRepair } from './repair.service';
-import type { AppInstance } from '../http/app-instance';
 
 export function registerRepairRoutes(app: AppInstance, context: ServerContext): void {
   app.get(

@@ -7,8 +7,6 @@ import type {
 } from '@hongdee/contract/schemas/repair';
 
 import type { ServerContext } from '../context';
-import { buildRepairUpdatedNotification } from './repair.notifications';
-import { appendRepairUpdate, findRepair, getRepair, insertRepair, lockRepair } from './repair.repository';
 import { createOnce, type CreationResult } from '../database/create-once';
 import type { PropertyOwner } from '../database/owner';
 import { runTransaction } from '../database/transaction';
@@ -18,6 +16,9 @@ import { attachMedia } from '../media/media-reference.repository';
 import { createNotifications } from '../notifications/notify';
 import { getTenancy, type TenancyKeys } from '../tenancies/tenancy.repository';
 import { lockApprovedTenancy } from '../tenancies/tenancy.service';
+
+import { buildRepairUpdatedNotification } from './repair.notifications';
+import { appendRepairUpdate, findRepair, getRepair, insertRepair, lockRepair } from './repair.repository';
 
 /** The statuses that the landlord may set next. */
 const NEXT_STATUSES: Record<RepairStatus, RepairStatus[]> = {

@@ -7,9 +7,10 @@ import {
 } from '@hongdee/contract/schemas/property';
 
 import type { ServerContext } from '../context';
-import { findRoom, getRoom, insertRoom, listRooms, updateRoom } from './room.repository';
 import { createOnce } from '../database/create-once';
 import type { AppInstance } from '../http/app-instance';
+
+import { findRoom, getRoom, insertRoom, listRooms, updateRoom } from './room.repository';
 
 export function registerRoomManagementRoutes(app: AppInstance, { database }: ServerContext): void {
   app.get(

@@ -7,11 +7,12 @@ import { buildBillUpdatedNotification, buildSlipRejectedNotification } from '../
 import { updateBill } from '../bills/bill.repository';
 import { payBill } from '../bills/payment.service';
 import type { ServerContext } from '../context';
-import { getSlip, updateSlip } from './slip.repository';
 import type { Owner, PropertyOwner } from '../database/owner';
 import type { SlipTable } from '../database/tables/bills';
 import { recordEvent } from '../events/event.repository';
 import { ApiError } from '../http/api-error';
+
+import { getSlip, updateSlip } from './slip.repository';
 
 /** Runs `operation` under the lock of the slip's bill, and returns the slip's new state. */
 async function changeSlip(

@@ -6,11 +6,12 @@ import { type BillChange, changeBill } from '../bills/bill-change';
 import { assertTenantCanWrite } from '../bills/bill-rules';
 import { type BillWithKeys, updateBill } from '../bills/bill.repository';
 import type { ServerContext } from '../context';
-import { findSlip, insertSlip, listOtherBillsByTransactionRef } from './slip.repository';
 import { createOnce, type CreationResult } from '../database/create-once';
 import { recordEvent } from '../events/event.repository';
 import { ApiError } from '../http/api-error';
 import { attachMedia } from '../media/media-reference.repository';
+
+import { findSlip, insertSlip, listOtherBillsByTransactionRef } from './slip.repository';
 
 function assertAcceptsSlip(bill: BillWithKeys): void {
   if (bill.status === 'paid') throw new ApiError('BILL_ALREADY_PAID', `Bill ${bill.id} is paid.`);

@@ -7,9 +7,10 @@ import {
 } from '@hongdee/contract/schemas/slip';
 
 import type { ServerContext } from '../context';
+import type { AppInstance } from '../http/app-instance';
+
 import { acceptSlip, correctReceivedAmount, rejectSlip } from './slip-decision.service';
 import { getSlip, listSlips } from './slip.repository';
-import type { AppInstance } from '../http/app-instance';
 
 export function registerSlipManagementRoutes(app: AppInstance, context: ServerContext): void {
   app.get(

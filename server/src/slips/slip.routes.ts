@@ -2,9 +2,10 @@ import { idParamsSchema } from '@hongdee/contract/schemas/common';
 import { slipSchema, submitSlipSchema } from '@hongdee/contract/schemas/slip';
 
 import type { ServerContext } from '../context';
+import type { AppInstance } from '../http/app-instance';
+
 import { cancelSlip } from './slip-decision.service';
 import { submitSlip } from './slip-submission.service';
-import type { AppInstance } from '../http/app-instance';
 
 // `history` access lets a repeated request return its slip after the tenancy has ended.
 export function registerSlipRoutes(app: AppInstance, context: ServerContext): void {

@@ -7,9 +7,10 @@ import {
 } from '@hongdee/contract/schemas/tenancy';
 
 import type { ServerContext } from '../context';
+import type { AppInstance } from '../http/app-instance';
+
 import { getTenancy, listTenancies } from './tenancy.repository';
 import { approveTenancy, endTenancy, rejectTenancy } from './tenancy.service';
-import type { AppInstance } from '../http/app-instance';
 
 export function registerTenancyManagementRoutes(app: AppInstance, context: ServerContext): void {
   app.get(

@@ -2,8 +2,9 @@ import { idParamsSchema } from '@hongdee/contract/schemas/common';
 import { requestTenancySchema, tenancySchema } from '@hongdee/contract/schemas/tenancy';
 
 import type { ServerContext } from '../context';
-import { cancelTenancy, requestTenancy } from './tenancy.service';
 import type { AppInstance } from '../http/app-instance';
+
+import { cancelTenancy, requestTenancy } from './tenancy.service';
 
 export function registerTenancyRoutes(app: AppInstance, context: ServerContext): void {
   app.post(

@@ -1,10 +1,21 @@
 import type { EventType } from '@hongdee/contract/schemas/event';
 import type { RequestTenancyInput, TenancyResult } from '@hongdee/contract/schemas/tenancy';
 
-import { buildApprovalNotification, buildRejectionNotification } from './tenancy.notifications';
 import type { Session } from '../auth/session.repository';
 import { countUnpaidBills } from '../bills/bill.repository';
 import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
+import { createOnce, type CreationResult } from '../database/create-once';
+import type { Owner, PropertyOwner } from '../database/owner';
+import { runTransaction } from '../database/transaction';
+import { recordEvent } from '../events/event.repository';
+import { ApiError, requireFound } from '../http/api-error';
+import { createNotifications } from '../notifications/notify';
+import { lookUpProperty } from '../properties/property.service';
+import { getRoom, lockRoom, updateRoom } from '../rooms/room.repository';
+import { lockUser, requireUser } from '../users/user.repository';
+
+import { buildApprovalNotification, buildRejectionNotification } from './tenancy.notifications';
 import {
   findTenancy,
   getTenancy,
@@ -16,16 +27,6 @@ import {
   type TenancyRow,
   updateTenancy,
 } from './tenancy.repository';
-import type { Database } from '../database/connection';
-import { createOnce, type CreationResult } from '../database/create-once';
-import type { Owner, PropertyOwner } from '../database/owner';
-import { runTransaction } from '../database/transaction';
-import { recordEvent } from '../events/event.repository';
-import { ApiError, requireFound } from '../http/api-error';
-import { createNotifications } from '../notifications/notify';
-import { lookUpProperty } from '../properties/property.service';
-import { getRoom, lockRoom, updateRoom } from '../rooms/room.repository';
-import { lockUser, requireUser } from '../users/user.repository';
 
 function assertStatus(
   { id, status }: Pick<TenancyRow, 'id' | 'status'>,

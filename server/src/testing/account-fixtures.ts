@@ -7,9 +7,10 @@ import { TenantClient } from '@hongdee/dev/clients/tenant-client';
 import { sql } from 'kysely';
 import { vi } from 'vitest';
 
-import { apiUrl, context, database } from './test-server';
 import type { Database } from '../database/connection';
 import { deliverEmails } from '../emails/email-outbox';
+
+import { apiUrl, context, database } from './test-server';
 
 export const TEST_PASSWORD = 'รหัสผ่าน เดิม๑๒๓';
 export const NEW_PASSWORD = 'รหัสผ่าน ใหม่๔๕๖';

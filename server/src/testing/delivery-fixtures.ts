@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { TenantClient } from '@hongdee/dev/clients/tenant-client';
 
-import { createSignedInUser } from './fixtures';
-import { clock, context, database } from './test-server';
 import { enqueueEmail } from '../emails/email-outbox';
 import { createNotifications, type NewNotification } from '../notifications/notify';
+
+import { createSignedInUser } from './fixtures';
+import { clock, context, database } from './test-server';
 
 export const TEST_NOTIFICATION_TEXTS = {
   th: { title: 'บิลมาแล้ว', body: 'ยอดที่ต้องชำระ ฿100.00' },

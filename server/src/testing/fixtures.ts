@@ -5,12 +5,13 @@ import { TenantClient } from '@hongdee/dev/clients/tenant-client';
 import { TEST_BILL, TEST_PROPERTY } from '@hongdee/dev/fixtures/test-data';
 import { addYears } from 'date-fns/addYears';
 
-import { apiUrl, app, clock, database } from './test-server';
 import { signAccessToken } from '../auth/access-token';
 import type { Session } from '../auth/session.repository';
 import { createId } from '../database/ids';
 import { createProperty } from '../properties/property.service';
 import { insertUser } from '../users/user.repository';
+
+import { apiUrl, app, clock, database } from './test-server';
 
 export type Landlord = Awaited<ReturnType<typeof createLandlord>>;
 

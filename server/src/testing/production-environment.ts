@@ -7,9 +7,10 @@ import path from 'node:path';
 import { createTemporaryDatabase } from '@hongdee/dev/database';
 import { afterAll } from 'vitest';
 
+import { createConnectionPool, createDatabase } from '../database/connection';
+
 import { startMockGateway } from './mock-gateway';
 import { startSmtpListener } from './smtp-listener';
-import { createConnectionPool, createDatabase } from '../database/connection';
 
 const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
 const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'hongdee-media-'));

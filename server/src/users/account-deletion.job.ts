@@ -3,7 +3,6 @@ import type { TenancyResult } from '@hongdee/contract/schemas/tenancy';
 import { milliseconds } from 'date-fns/milliseconds';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 
-import { deleteUser, listUserIdsDueForDeletion, listUserTenancyKeys, lockUser } from './user.repository';
 import { deletePasswordReset } from '../auth/password-reset.repository';
 import { deleteRegistrationsByEmail } from '../auth/registration.repository';
 import type { Database } from '../database/connection';
@@ -19,6 +18,8 @@ import {
   recordTenancyEvent,
 } from '../tenancies/tenancy.service';
 import type { WorkerContext } from '../worker/worker-context';
+
+import { deleteUser, listUserIdsDueForDeletion, listUserTenancyKeys, lockUser } from './user.repository';
 
 async function lockLatestTenancy(transaction: Database, userId: string): Promise<TenancyResult | undefined> {
   const tenancy = await findLatestTenancy(transaction, userId);

@@ -5,8 +5,6 @@ import { sql } from 'kysely';
 import { pino } from 'pino';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { deleteDueAccounts } from './account-deletion.job';
-import { findUser, updateUser } from './user.repository';
 import { UUID } from '../database/migrations/create-table';
 import { purgeUnreferencedMedia } from '../media/media-purge.job';
 import { updateTenancy } from '../tenancies/tenancy.repository';
@@ -24,6 +22,9 @@ import {
   createSubmittedSlip,
 } from '../testing/fixtures';
 import { clock, context, database } from '../testing/test-server';
+
+import { deleteDueAccounts } from './account-deletion.job';
+import { findUser, updateUser } from './user.repository';
 
 async function makeDeletionDue(tenantClient: TenantClient) {
   await tenantClient.post('/me/deletion');

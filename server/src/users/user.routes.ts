@@ -1,10 +1,11 @@
 import { noContentSchema } from '@hongdee/contract/schemas/common';
 import { changePasswordSchema, updateUserSchema, userSchema } from '@hongdee/contract/schemas/user';
 
-import { cancelAccountDeletion, getUser, requestAccountDeletion, updateProfile } from './user.service';
 import { changePassword } from '../auth/password.service';
 import type { ServerContext } from '../context';
 import type { AppInstance } from '../http/app-instance';
+
+import { cancelAccountDeletion, getUser, requestAccountDeletion, updateProfile } from './user.service';
 
 export function registerUserRoutes(app: AppInstance, context: ServerContext): void {
   app.get(

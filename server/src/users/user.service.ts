@@ -1,12 +1,13 @@
 import type { UpdateUserInput, UserResult } from '@hongdee/contract/schemas/user';
 
-import { findUser, lockUser, requireUser, updateUser, type UserRow } from './user.repository';
 import { hasBills } from '../bills/bill.repository';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { runTransaction } from '../database/transaction';
 import { findLatestTenancy } from '../tenancies/tenancy.repository';
 import { recordTenancyEvent } from '../tenancies/tenancy.service';
+
+import { findUser, lockUser, requireUser, updateUser, type UserRow } from './user.repository';
 
 export async function getUser(database: Database, userId: string): Promise<UserResult> {
   const { passwordHash, ...profile } = requireUser(await findUser(database, userId));

@@ -2,9 +2,10 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { pino } from 'pino';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { drainOutbox } from './outbox';
 import { enqueueTestEmail } from '../testing/delivery-fixtures';
 import { clock, context, database } from '../testing/test-server';
+
+import { drainOutbox } from './outbox';
 
 const silentContext = { ...context, logger: pino({ level: 'silent' }) };
 

@@ -2,8 +2,9 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 
-import type { WorkerContext } from './worker-context';
 import { runTransaction } from '../database/transaction';
+
+import type { WorkerContext } from './worker-context';
 
 /** Longer than the senders' timeouts. The rows of a killed worker are due again after it. */
 const LEASE_SECONDS = 30;

@@ -3,7 +3,6 @@ import { setTimeout } from 'node:timers/promises';
 import { pino } from 'pino';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { startWorker } from './worker';
 import {
   createUserWithDevice,
   enqueueTestEmail,
@@ -13,6 +12,8 @@ import {
 } from '../testing/delivery-fixtures';
 import { createSignedInUser, createUnpaidBill } from '../testing/fixtures';
 import { clock, context, database } from '../testing/test-server';
+
+import { startWorker } from './worker';
 
 function waitFor(assertion) {
   return vi.waitFor(assertion, { timeout: 20_000 });

@@ -2,13 +2,14 @@ import { setTimeout } from 'node:timers/promises';
 
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import type { WorkerContext } from './worker-context';
 import { purgeExpiredCredentials } from '../auth/credential-purge.job';
 import { deliverEmails } from '../emails/email-outbox';
 import { purgeUnreferencedMedia } from '../media/media-purge.job';
 import { deliverPushes } from '../notifications/push-outbox';
 import { createDueReminders } from '../reminders/reminder.job';
 import { deleteDueAccounts } from '../users/account-deletion.job';
+
+import type { WorkerContext } from './worker-context';
 
 const POLL_INTERVAL_MS = 1000;
 

@@ -1,7 +1,8 @@
 import type { JSONColumnType } from 'kysely';
 
-import type { OutboxColumns } from './outbox';
 import type { EmailMessage } from '../../emails/email-sender';
+
+import type { OutboxColumns } from './outbox';
 
 interface EmailOutboxTable extends OutboxColumns {
   message: JSONColumnType<EmailMessage>;

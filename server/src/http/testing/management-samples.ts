@@ -1,7 +1,6 @@
 import { SAMPLE_IMAGE } from '@hongdee/dev/fixtures/sample-image';
 import { TEST_BILL, TEST_PROPERTY, TEST_START_TIME } from '@hongdee/dev/fixtures/test-data';
 
-import { defineSample, type SampleFactories } from './sample-request';
 import {
   createUnreadAnnouncement,
   TEST_ANNOUNCEMENT,
@@ -16,6 +15,8 @@ import {
   createSubmittedSlip,
   createUnpaidBill,
 } from '../../testing/fixtures';
+
+import { defineSample, type SampleFactories } from './sample-request';
 
 const ROOM = { number: '301', floor: 3, occupancy: 'vacant' };
 const ANNOUNCEMENT = { ...TEST_ANNOUNCEMENT, pinned: true };

@@ -1,4 +1,3 @@
-import type { SampleFactories } from './sample-request';
 import {
   createAccount,
   createUnverifiedRegistration,
@@ -7,6 +6,8 @@ import {
   requestResetCode,
   TEST_PASSWORD,
 } from '../../testing/account-fixtures';
+
+import type { SampleFactories } from './sample-request';
 
 async function createRefreshTokenSample() {
   const { tokens } = await createAccount();

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { SAMPLE_IMAGE } from '@hongdee/dev/fixtures/sample-image';
 import { TEST_START_TIME } from '@hongdee/dev/fixtures/test-data';
 
-import { defineSample, type SampleFactories, type Tenant } from './sample-request';
 import { createUnreadAnnouncement } from '../../announcements/testing/announcement-fixtures';
 import { hashPassword } from '../../auth/password-hash';
 import { createIssuedDocument } from '../../leases/testing/lease-fixtures';
@@ -19,6 +18,8 @@ import {
 } from '../../testing/fixtures';
 import { database } from '../../testing/test-server';
 import { updateUser } from '../../users/user.repository';
+
+import { defineSample, type SampleFactories, type Tenant } from './sample-request';
 
 async function getNotificationId({ tenantClient }: Tenant) {
   return (await tenantClient.listNotifications()).items[0].id;
