@@ -1,3 +1,4 @@
+const SHARED_COMPONENTS = /mobile[\\/]app[\\/]components[\\/]/;
 // These packages re-export bindings that are reassigned or part of an import cycle.
 const LIVE_REEXPORT_PACKAGES = /node_modules[\\/]react-native(-reanimated|-worklets)?[\\/]/;
 
@@ -10,5 +11,6 @@ module.exports = {
       exclude: (filePath) => LIVE_REEXPORT_PACKAGES.test(filePath),
       assumptions: { constantReexports: true },
     },
+    { include: (filePath) => SHARED_COMPONENTS.test(filePath), plugins: ['babel-plugin-react-compiler'] },
   ],
 };

@@ -30,5 +30,5 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  centered: { textAlign: 'center' },
+  centered: { maxWidth: '100%', textAlign: 'center' },
 });

@@ -92,6 +92,12 @@ export function PromptPayCard({ bill }: { bill: Bill }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   // The server's PNG is 720 × 900, with the amount, room and period printed under the code.
-  qrFrame: { alignSelf: 'center', justifyContent: 'center', width: sizes.paymentQr, aspectRatio: 720 / 900 },
+  qrFrame: {
+    alignSelf: 'center',
+    justifyContent: 'center',
+    width: sizes.paymentQr,
+    maxWidth: '100%',
+    aspectRatio: 720 / 900,
+  },
   qr: { flex: 1 },
 });
