@@ -6,7 +6,7 @@ import type { EmailMessage } from '@hongdee/server/emails/email-sender';
 import { exitOnStartupError } from '@hongdee/server/startup';
 import { Command } from 'commander';
 
-import { dropDatabase, exitUnlessMysqlReachable, prepareDatabase } from './database';
+import { dropDatabase, prepareDatabase } from './database';
 import { SAMPLE_API_KEY } from './fixtures/credentials';
 import { runMetro } from './launcher/metro';
 import { assertPortsFree } from './launcher/ports';
@@ -24,7 +24,6 @@ function printEmail({ to, subject, text }: EmailMessage): void {
 async function main({ reset }: { reset?: boolean }): Promise<void> {
   const settings = parseDevSettings(process.env);
   await assertPortsFree(settings);
-  await exitUnlessMysqlReachable();
   if (reset) {
     await dropDatabase(DATABASE_NAME);
     await rm(MEDIA_DIRECTORY, { recursive: true, force: true });

@@ -5,11 +5,21 @@ import { promisify } from 'node:util';
 
 import { expect, it, onTestFinished } from 'vitest';
 
+const ER_DBACCESS_DENIED_ERROR = 1044;
+const ER_ACCESS_DENIED_ERROR = 1045;
+
 async function startListener(handleSocket = (socket) => socket.destroy()) {
   const listener = createServer(handleSocket).listen(0, '127.0.0.1');
   await once(listener, 'listening');
   onTestFinished(() => void listener.close());
   return { listener, port: String(listener.address().port) };
+}
+
+/** Answers each connection with a MySQL error packet. */
+function startRefusingMysql(errorNumber, message) {
+  const header = Buffer.from([message.length + 3, 0, 0, 0, 0xff, 0, 0]);
+  header.writeUInt16LE(errorNumber, 5);
+  return startListener((socket) => socket.end(Buffer.concat([header, Buffer.from(message)])));
 }
 
 async function findFreePorts() {
@@ -48,14 +58,24 @@ it('names the address and DATABASE_URL when MySQL does not answer', async () => 
 });
 
 it('says that MySQL refused the login, without printing the password', async () => {
-  // A MySQL error packet with code 1045, ER_ACCESS_DENIED_ERROR.
-  const { port } = await startListener((socket) => socket.end(Buffer.from('04000000ff15042e', 'hex')));
+  const { port } = await startRefusingMysql(ER_ACCESS_DENIED_ERROR, 'Access denied');
 
   await expect(
     runScript(['start.ts'], { DATABASE_URL: `mysql://root:secret@127.0.0.1:${port}` }),
   ).rejects.toMatchObject({
     code: 1,
     stderr: `MySQL at 127.0.0.1:${port} refused the login of user "root". Set DATABASE_URL=mysql://user:password@host:port.\n`,
+  });
+});
+
+it('names the missing privilege of a login that may not create databases', async () => {
+  const { port } = await startRefusingMysql(ER_DBACCESS_DENIED_ERROR, 'Access denied');
+
+  await expect(
+    runScript(['start.ts'], { DATABASE_URL: `mysql://reader@127.0.0.1:${port}` }),
+  ).rejects.toMatchObject({
+    code: 1,
+    stderr: `MySQL at 127.0.0.1:${port}: Access denied. Set DATABASE_URL to a login that may create and drop databases.\n`,
   });
 });
 
