@@ -20,4 +20,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 120_000 };
+module.exports = {
+  globalSetup: '<rootDir>/tests/check-mysql.ts',
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 120_000,
+};
