@@ -49,7 +49,7 @@ function generateTemporaryName(): string {
 }
 
 /** Ends the process with one line that names the fix, unless DATABASE_URL can create a temporary database. */
-export async function exitUnlessMysqlReachable(): Promise<void> {
+export async function exitUnlessMysqlUsable(): Promise<void> {
   const databaseName = generateTemporaryName();
   try {
     await createDatabaseIfMissing(databaseName);

@@ -1,2 +1,2 @@
 // The global setup of every suite that needs MySQL.
-export { exitUnlessMysqlReachable as default } from '@hongdee/dev/database';
+export { exitUnlessMysqlUsable as default } from '@hongdee/dev/database';

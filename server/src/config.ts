@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { parseMysqlUrl } from './database/mysql-url';
 import { StartupError } from './startup';
 
 const MIN_JWT_SECRET_LENGTH = 32;
@@ -16,8 +17,8 @@ function parseUrl(value: string, protocols: string[]): URL | undefined {
   return url?.hostname && protocols.includes(url.protocol) ? url : undefined;
 }
 
-function isDatabaseUrl(value: string): boolean {
-  return /^\/[^/]+$/.test(parseUrl(value, ['mysql:'])?.pathname ?? '');
+function hasDatabaseName(url: URL | undefined): boolean {
+  return /^\/[^/]+$/.test(url?.pathname ?? '');
 }
 
 /** `fetch` refuses a URL with a login, and quotes the password in its error. */
@@ -37,10 +38,10 @@ function isProxyList(value: string): boolean {
 const httpUrlSchema = requiredSchema.refine(isHttpUrl, 'must be an http:// or https:// URL without a login.');
 
 const databaseSchema = z.object({
-  DATABASE_URL: requiredSchema.refine(
-    isDatabaseUrl,
-    'must have the form mysql://user:password@host:port/database.',
-  ),
+  DATABASE_URL: requiredSchema
+    .transform(parseMysqlUrl)
+    .refine(hasDatabaseName, 'must have the form mysql://user:password@host:port/database.')
+    .transform(String),
 });
 
 const serverSchema = databaseSchema.extend({

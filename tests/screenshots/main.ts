@@ -2,7 +2,7 @@
 import { parseArgs } from 'node:util';
 
 import { LOCALES } from '@hongdee/contract/locales';
-import { exitUnlessMysqlReachable } from '@hongdee/dev/database';
+import { exitUnlessMysqlUsable } from '@hongdee/dev/database';
 
 import { createAccounts } from './accounts';
 import { openScene } from './open-scene';
@@ -28,7 +28,7 @@ async function captureScenes(preview: Preview, options: PhoneOptions) {
   }
 }
 
-await exitUnlessMysqlReachable();
+await exitUnlessMysqlUsable();
 const preview = await startPreview();
 try {
   await createAccounts(preview);
