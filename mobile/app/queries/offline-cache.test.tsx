@@ -1,5 +1,6 @@
 import { TEST_START_TIME } from '@hongdee/dev/fixtures/test-data';
 import { act, screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { buildBill, buildPage, buildPaidBill } from '@/testing/builders';
@@ -48,16 +49,18 @@ it('shows the cached bills and the time of their last update on an offline cold 
 });
 
 it('shows a 45-day-old cache', async () => {
-  const { clock, device, restartApp } = await launchWithBills();
+  const { device, restartApp } = await launchWithBills();
 
   await restartApp(() => {
-    clock.advanceTime({ days: 45 });
-    setSystemTime(clock.now());
+    const cache = JSON.parse(device.storage.values.get(CACHE_KEY), (key, value) =>
+      key === 'timestamp' || key === 'dataUpdatedAt' ? value - 45 * millisecondsInDay : value,
+    );
+    device.storage.values.set(CACHE_KEY, JSON.stringify(cache));
     device.networkMonitor.setOnline(false);
   });
 
   expect(await screen.findByText(BILL_TITLE)).toBeVisible();
-  expect(screen.getByText('Offline · last updated 5 Jan 2027 10:00')).toBeVisible();
+  expect(screen.getByText('Offline · last updated 21 Nov 2026 10:00')).toBeVisible();
 });
 
 it('keeps the cache after a failed refetch and a restart', async () => {
